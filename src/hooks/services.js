@@ -1,0 +1,113 @@
+import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
+import { useCallback, useMemo, useRef } from "react";
+
+import { useAdapters } from "../context/AdaptersContext";
+import { useBusinessData } from "../context/BusinessDataContext";
+import { useSession } from "../context/SessionContext";
+import { callWithPrompts, PromptDismissedError } from "./callWithPrompts";
+import { useIsScreenFocused } from "./focus";
+
+/** Returns the `context` argument of services. `staffId` and `storeId` are null before sign-in. */
+export const useServiceContext = () => {
+  const adapters = useAdapters();
+  const { database, device } = useBusinessData();
+  const staffId = useSession((session) => session.staff?.id ?? null);
+  const storeId = useSession((session) => session.storeId);
+  return useMemo(
+    () => ({ ...adapters, database, device, staffId, storeId }),
+    [adapters, database, device, staffId, storeId],
+  );
+};
+
+// Every commit invalidates every query. Disabling those of unfocused screens defers their
+// refetch until the screen is shown again.
+const useQueryScope = (key, input, { enabled = true }) => {
+  const context = useServiceContext();
+  const isFocused = useIsScreenFocused();
+  return {
+    context,
+    queryKey: [key, input, context.staffId, context.storeId].flat(),
+    enabled: enabled && isFocused,
+  };
+};
+
+/** Reads `service(context, input)`. `options` and the result are those of `useQuery`. */
+export const useServiceQuery = (key, service, input, options = {}) => {
+  const { context, ...scope } = useQueryScope(key, input, options);
+  return useQuery({
+    ...options,
+    ...scope,
+    queryFn: async () => (await service(context, input)) ?? null,
+  });
+};
+
+/**
+ * Reads a keyset-paged service, `service(context, { ...input, cursor })` → `{ rows, nextCursor }`.
+ * `firstPage` gives access to any other field that the service returns.
+ */
+export const useServicePages = (key, service, input, options = {}) => {
+  const { context, ...scope } = useQueryScope(key, input, options);
+  const query = useInfiniteQuery({
+    ...options,
+    ...scope,
+    queryFn: ({ pageParam }) => service(context, { ...input, cursor: pageParam }),
+    initialPageParam: undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+  const pages = query.data?.pages;
+  const rows = useMemo(() => pages?.flatMap((page) => page.rows) ?? [], [pages]);
+  const loadMore = () => {
+    if (query.hasNextPage) query.fetchNextPage({ cancelRefetch: false });
+  };
+  return { ...query, rows, firstPage: pages?.[0], loadMore };
+};
+
+/**
+ * Returns `(input) => Promise` for `service`, with the prompts of `callWithPrompts`. Calls may
+ * overlap; buttons use `useServiceMutation`.
+ */
+export const useServiceCall = (service) => {
+  const context = useServiceContext();
+  const openPrompt = useSession((session) => session.openPrompt);
+  return useCallback(
+    (input) => callWithPrompts(service, context, input, openPrompt),
+    [service, context, openPrompt],
+  );
+};
+
+const skipDismissal = (callbacks) => ({
+  ...callbacks,
+  onError: (error, input) => {
+    if (!(error instanceof PromptDismissedError)) callbacks?.onError?.(error, input);
+  },
+});
+
+/**
+ * Runs a writing service: `mutate(input, { onSuccess, onError })`. A call made while another is
+ * pending is ignored, and a dismissed prompt is neither a success nor an error.
+ */
+export const useServiceMutation = (service, options) => {
+  const callService = useServiceCall(service);
+  const isPendingRef = useRef(false);
+  const mutation = useMutation({
+    ...skipDismissal(options),
+    mutationFn: (input) =>
+      callService(input).finally(() => {
+        isPendingRef.current = false;
+      }),
+  });
+  const { mutate: startMutation, data, variables, isPending, isSuccess, reset } = mutation;
+  const mutate = useCallback(
+    (input, callbacks) => {
+      if (isPendingRef.current) return;
+      isPendingRef.current = true;
+      startMutation(input, skipDismissal(callbacks));
+    },
+    [startMutation],
+  );
+  const error = mutation.error instanceof PromptDismissedError ? null : mutation.error;
+  return { mutate, data, variables, isPending, isSuccess, isError: error !== null, error, reset };
+};
+
+/** Returns today's business date, "YYYY-MM-DD", and re-renders when it changes. */
+export const useToday = () => useSession((session) => session.today);
