@@ -10,6 +10,7 @@ export const createFakeDriveAuth = ({ network }) => {
     isConfigured: true,
     isConnected: async () => grant !== null,
     async connect() {
+      grant = null;
       const { isOnline } = await network.getState();
       const errorCode = isOnline ? signInResult.errorCode : DRIVE_ERROR_CODES.offline;
       if (errorCode) throw new DriveError(errorCode, "simulated sign-in failure");
