@@ -83,30 +83,35 @@ const skipDismissal = (callbacks) => ({
 });
 
 /**
- * Runs a writing service: `mutate(input, { onSuccess, onError })`. A call made while another is
- * pending is ignored, and a dismissed prompt is neither a success nor an error.
+ * Runs a writing service, as `mutate(input, { onSuccess, onError })` or `await mutateAsync(input)`.
+ * A call made while another is pending does not run the service again. A dismissed prompt sets no
+ * `error` and calls no callback; `mutateAsync` rejects with PromptDismissedError.
  */
 export const useServiceMutation = (service, options) => {
-  const callService = useServiceCall(service);
-  const isPendingRef = useRef(false);
-  const mutation = useMutation({
-    ...skipDismissal(options),
-    mutationFn: (input) =>
-      callService(input).finally(() => {
-        isPendingRef.current = false;
-      }),
-  });
-  const { mutate: startMutation, data, variables, isPending, isSuccess, reset } = mutation;
-  const mutate = useCallback(
+  const mutation = useMutation({ ...skipDismissal(options), mutationFn: useServiceCall(service) });
+  const { mutateAsync: startMutation, data, variables, isPending, isSuccess, reset } = mutation;
+  const pendingCallRef = useRef(null);
+
+  const mutateAsync = useCallback(
     (input, callbacks) => {
-      if (isPendingRef.current) return;
-      isPendingRef.current = true;
-      startMutation(input, skipDismissal(callbacks));
+      pendingCallRef.current ??= startMutation(input, skipDismissal(callbacks)).finally(() => {
+        pendingCallRef.current = null;
+      });
+      return pendingCallRef.current;
     },
     [startMutation],
   );
+  const mutate = useCallback(
+    (input, callbacks) => {
+      // The rejection reaches the caller through `error` and `onError`.
+      mutateAsync(input, callbacks).catch(() => {});
+    },
+    [mutateAsync],
+  );
+
   const error = mutation.error instanceof PromptDismissedError ? null : mutation.error;
-  return { mutate, data, variables, isPending, isSuccess, isError: error !== null, error, reset };
+  const isError = error !== null;
+  return { mutate, mutateAsync, data, variables, isPending, isSuccess, isError, error, reset };
 };
 
 /** Returns today's business date, "YYYY-MM-DD", and re-renders when it changes. */

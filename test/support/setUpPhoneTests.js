@@ -1,0 +1,39 @@
+import { format } from "node:util";
+
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
+import "@testing-library/react-native/dont-cleanup-after-each";
+import "react-native-gesture-handler/jestSetup";
+
+// react-native-modal still reads this deprecated export of React Native.
+const EXPECTED_LIBRARY_WARNING = /InteractionManager has been deprecated/;
+
+// Jest has no layout engine, so the two libraries that measure native views get fixed sizes.
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
+
+configure({ asyncUtilTimeout: 10_000 });
+
+const consoleMessages = [];
+
+beforeEach(() => {
+  for (const method of ["warn", "error"]) {
+    jest.spyOn(console, method).mockImplementation((...values) => {
+      const message = format(...values);
+      if (!EXPECTED_LIBRARY_WARNING.test(message)) consoleMessages.push(message);
+    });
+  }
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  const messages = consoleMessages.splice(0);
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join("\n\n")}`);
+});
