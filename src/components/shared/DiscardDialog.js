@@ -1,0 +1,25 @@
+import { useTranslation } from "react-i18next";
+
+import { useDiscardRequest } from "../../hooks/forms";
+import ConfirmDialog from "./ConfirmDialog";
+
+/** The question that `useDiscardGuard` asks. Mounted once, beside the navigator. */
+const DiscardDialog = () => {
+  const { t } = useTranslation();
+  const { leaveScreen, clearRequest } = useDiscardRequest();
+
+  return (
+    <ConfirmDialog
+      isVisible={leaveScreen !== null}
+      isDestructive
+      title={t("common.discard.title")}
+      message={t("common.discard.message")}
+      confirmLabel={t("common.discard.confirm")}
+      cancelLabel={t("common.discard.cancel")}
+      onConfirm={leaveScreen}
+      onClose={clearRequest}
+    />
+  );
+};
+
+export default DiscardDialog;

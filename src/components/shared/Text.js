@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+import { StyleSheet, Text as NativeText } from "react-native";
+
+import { getFontStyle } from "../../styles/fonts";
+import { getForegroundColor, textVariants } from "../../styles/theme";
+
+export const MAX_FONT_SCALE = 1.5;
+
+const Text = ({
+  variant = "body",
+  tone = "default",
+  color,
+  align,
+  isTabular,
+  style,
+  ...textProps
+}) => {
+  const { i18n } = useTranslation();
+
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        getFontStyle(textVariants[variant], i18n.language),
+        { color: color ?? getForegroundColor(tone), textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ["tabular-nums"] },
+});
+
+export default Text;

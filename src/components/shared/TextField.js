@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { getFontStyle } from "../../styles/fonts";
+import { colors, spacing, textVariants, TOUCH_TARGET } from "../../styles/theme";
+import Field, { inputStyles } from "./Field";
+import Text, { MAX_FONT_SCALE } from "./Text";
+
+const TextField = ({
+  label,
+  error,
+  hint,
+  prefix,
+  suffix,
+  left,
+  right,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) => {
+  const { i18n } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  // A line height on a single-line TextInput moves its text off center on iOS.
+  const { fontFamily, fontSize } = getFontStyle(textVariants.body, i18n.language);
+
+  const handleFocus = (event) => {
+    setIsFocused(true);
+    onFocus?.(event);
+  };
+  const handleBlur = (event) => {
+    setIsFocused(false);
+    onBlur?.(event);
+  };
+
+  return (
+    <Field label={label} error={error} hint={hint} style={style}>
+      <View
+        style={[
+          inputStyles.box,
+          isFocused && inputStyles.focused,
+          Boolean(error) && inputStyles.invalid,
+        ]}
+      >
+        {left}
+        {Boolean(prefix) && <Text tone="secondary">{prefix}</Text>}
+        <TextInput
+          accessibilityLabel={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.primary}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[styles.input, { fontFamily, fontSize }, inputProps.multiline && styles.multiline]}
+          {...inputProps}
+        />
+        {Boolean(suffix) && <Text tone="secondary">{suffix}</Text>}
+        {right}
+      </View>
+    </Field>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    padding: 0,
+    color: colors.text,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 76,
+    maxHeight: 160,
+    paddingVertical: spacing.md,
+    textAlignVertical: "top",
+  },
+});
+
+export default TextField;
