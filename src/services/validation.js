@@ -11,7 +11,7 @@ export const MAX_NOTE_LENGTH = 1000;
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN = /^[^\s@,;<>]+@[^\s@,;<>.]+(\.[^\s@,;<>.]+)+$/;
 
-const validateLength = (text, maxLength, field) => {
+export const validateLength = (text, maxLength, field) => {
   if (text.length > maxLength) throw new RuleError("TEXT_TOO_LONG", { maxLength }, field);
   return text;
 };

@@ -1,7 +1,7 @@
 import { normalizeLine } from "./text";
 
 const ALPHABET = "0123456789ABCDEFGHIJKLMNOPQRSTUVWXYZ";
-const GSTIN_PATTERN = /^(0[1-9]|[12]\d|3[0-8]|97)[A-Z]{5}\d{4}[A-Z][1-9A-Z][A-Z0-9]{2}$/;
+const GSTIN_PATTERN = /^(0[1-9]|1\d|2[0-79]|3[0-8]|97)[A-Z]{5}\d{4}[A-Z][1-9A-Z][A-Z0-9]{2}$/;
 
 /** Returns the text in upper case without spaces or hyphens. */
 export const normalizeGstin = (text) => normalizeLine(text).replace(/[ -]/g, "").toUpperCase();

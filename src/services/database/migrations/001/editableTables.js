@@ -99,5 +99,6 @@ ${Object.entries(COLUMNS_BY_TABLE)
 
 CREATE INDEX customers_by_name ON customers (name, id, phone, is_archived, deleted_at);
 CREATE INDEX customers_by_phone ON customers (phone);
+CREATE INDEX prices_by_item ON prices (service_id, garment_type_id);
 CREATE INDEX garment_photos_by_order ON garment_photos (order_id);
 `;

@@ -1,0 +1,22 @@
+import { normalizePhoneNumber } from "../../utils/phoneNumbers";
+import { convertToAsciiDigits, normalizeLine } from "../../utils/text";
+import { MAX_NAME_LENGTH } from "../validation";
+
+/** SQL condition on a table aliased `customer`, for the parameters of `parseCustomerSearch`. */
+export const CUSTOMER_MATCHES_SEARCH =
+  "(customer.name LIKE $namePattern ESCAPE '\\' OR instr(customer.phone, $phoneDigits))";
+
+const extractPhoneDigits = (text) => {
+  const digits = convertToAsciiDigits(text).replace(/^\+91|[ ()-]/g, "");
+  return normalizePhoneNumber(text) ?? (/^\d+$/.test(digits) ? digits : null);
+};
+
+/**
+ * Turns search text into parameters that match any part of a name or of a phone number.
+ * @returns {{ namePattern: string, phoneDigits: ?string }}
+ */
+export const parseCustomerSearch = (searchText) => {
+  const text = normalizeLine(searchText).slice(0, MAX_NAME_LENGTH);
+  const words = text.replace(/[\\%_]/g, "\\$&").split(" ");
+  return { namePattern: `%${words.join("%")}%`, phoneDigits: extractPhoneDigits(text) };
+};

@@ -1,0 +1,65 @@
+import { runWrite } from "../database/runService";
+import { correctCashDocument, createCashDocument, voidCashDocument } from "../drawer/cashDocuments";
+import { MONEY_ACCOUNTS } from "../ledger/accounts";
+import { hasPermission, PERMISSIONS, requireStoreAccess } from "../permissions";
+import { RuleError } from "../RuleError";
+import {
+  validateChoice,
+  validateNote,
+  validatePastDate,
+  validatePositiveAmount,
+} from "../validation";
+
+/**
+ * @typedef {object} ExpenseInput
+ * @property {string} accountId The expense category.
+ * @property {number} amountPaise
+ * @property {"cash" | "bank"} paidFrom
+ * @property {string} [businessDate] "YYYY-MM-DD", not in the future. Defaults to today.
+ * @property {string} [note]
+ */
+
+const validateExpense = async (reader, input) => {
+  const amountPaise = validatePositiveAmount(input.amountPaise);
+  const category = await reader.get(
+    "SELECT id FROM accounts WHERE id = ? AND type = 'expense' AND NOT is_built_in",
+    [input.accountId],
+  );
+  if (!category) throw new RuleError("CHOICE_REQUIRED", {}, "accountId");
+  return {
+    accountId: category.id,
+    amountPaise,
+    paidFrom: validateChoice(input.paidFrom, MONEY_ACCOUNTS, "paidFrom"),
+    businessDate: validatePastDate(input.businessDate ?? reader.today, reader.today),
+    note: validateNote(input.note),
+  };
+};
+
+/**
+ * Records an expense. Counter staff with the drawer permission may pay from cash only.
+ * @param {ExpenseInput & { storeId?: string }} input `storeId` defaults to the active store.
+ * @returns {Promise<object>} The `expenses` row; its `sourceId` is the `expenseId`.
+ */
+export const recordExpense = (context, input) =>
+  runWrite(context, PERMISSIONS.useDrawer, async (transaction) => {
+    const storeId = input.storeId ?? transaction.storeId;
+    requireStoreAccess(transaction, storeId);
+    const detail = { ...(await validateExpense(transaction, input)), storeId };
+    const canUseBank = hasPermission(transaction.staff, PERMISSIONS.manageBusiness);
+    if (detail.paidFrom === "bank" && !canUseBank) throw new RuleError("PERMISSION_DENIED");
+    return createCashDocument(transaction, { sourceType: "expense", detail }, input);
+  });
+
+/** @param {ExpenseInput & { expenseId: string, reason: string }} input */
+export const correctExpense = (context, input) =>
+  runWrite(context, PERMISSIONS.manageBusiness, async (transaction) => {
+    const detail = await validateExpense(transaction, input);
+    const document = { sourceType: "expense", sourceId: input.expenseId, detail };
+    return correctCashDocument(transaction, document, input);
+  });
+
+/** @param {{ expenseId: string, reason: string }} input */
+export const voidExpense = (context, input) =>
+  runWrite(context, PERMISSIONS.manageBusiness, (transaction) =>
+    voidCashDocument(transaction, { sourceType: "expense", sourceId: input.expenseId }, input),
+  );
