@@ -4,6 +4,7 @@ import { useCallback, useMemo, useRef } from "react";
 import { useAdapters } from "../context/AdaptersContext";
 import { useBusinessData } from "../context/BusinessDataContext";
 import { useSession } from "../context/SessionContext";
+import { canRequest } from "../services/permissions";
 import { callWithPrompts, PromptDismissedError } from "./callWithPrompts";
 import { useIsScreenFocused } from "./focus";
 
@@ -69,9 +70,14 @@ export const useServicePages = (key, service, input, options = {}) => {
 export const useServiceCall = (service) => {
   const context = useServiceContext();
   const openPrompt = useSession((session) => session.openPrompt);
+  const recordActivity = useSession((session) => session.recordActivity);
   return useCallback(
-    (input) => callWithPrompts(service, context, input, openPrompt),
-    [service, context, openPrompt],
+    (input) => {
+      // Scanning tags involves no touch, yet it must hold off the auto-lock.
+      recordActivity();
+      return callWithPrompts(service, context, input, openPrompt);
+    },
+    [service, context, openPrompt, recordActivity],
   );
 };
 
@@ -116,3 +122,7 @@ export const useServiceMutation = (service, options) => {
 
 /** Returns today's business date, "YYYY-MM-DD", and re-renders when it changes. */
 export const useToday = () => useSession((session) => session.today);
+
+/** Tells whether the signed-in person may use `permission`, alone or with an owner's PIN. */
+export const usePermission = (permission) =>
+  useSession((session) => canRequest(session.staff, permission));

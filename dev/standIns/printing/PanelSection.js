@@ -1,0 +1,3 @@
+const PanelSection = () => null;
+
+export default PanelSection;
