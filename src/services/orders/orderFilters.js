@@ -1,0 +1,71 @@
+import { addDays, getDayStartMs } from "../../utils/dates";
+
+export const UNCLAIMED_AFTER_DAYS = 30;
+
+/** SQL condition on `order_summaries`. A packed order waits for its customer, so it is not late. */
+export const ORDER_IS_OVERDUE = "(status = 'open' AND due_date < $today AND stage <> 'packed')";
+export const ORDER_IS_AWAITING_PICKUP =
+  "(status = 'open' AND due_date < $today AND stage = 'packed')";
+
+// `keys` maps a property of a list row to the SQL expression that it is sorted by.
+const BY_DUE_DATE = {
+  direction: "ASC",
+  keys: {
+    isAwaitingPickup: ORDER_IS_AWAITING_PICKUP,
+    dueDate: "due_date",
+    createdAt: "created_at",
+    orderId: "order_id",
+  },
+};
+const BY_DELIVERY_TIME = { direction: "DESC", keys: { stageAt: "stage_at", orderId: "order_id" } };
+export const NEWEST_FIRST = {
+  direction: "DESC",
+  keys: { createdAt: "created_at", orderId: "order_id" },
+};
+
+const defineOpenFilter = (condition) => ({
+  indexName: "open_orders",
+  condition: `status = 'open' AND ${condition}
+    AND ($stage IS NULL OR stage = $stage) AND ($dueOnDate IS NULL OR due_date = $dueOnDate)`,
+  sort: BY_DUE_DATE,
+  isOpen: true,
+});
+
+const defineMoneyFilter = (condition) => ({
+  indexName: "unsettled_orders",
+  condition: `balance_paise <> 0 AND ${condition} AND invoice_no IS NOT NULL`,
+  sort: NEWEST_FIRST,
+  isAboutMoney: true,
+});
+
+const defineDeliveredFilter = (condition) => ({
+  indexName: "delivered_orders",
+  condition: `status = 'delivered' AND ${condition}`,
+  sort: BY_DELIVERY_TIME,
+});
+
+/** Each filter names its partial index, so that SQLite never reads the whole history for it. */
+export const ORDER_FILTERS = {
+  open: defineOpenFilter("TRUE"),
+  overdue: defineOpenFilter(ORDER_IS_OVERDUE),
+  inProgress: defineOpenFilter("stage <> 'packed'"),
+  ready: defineOpenFilter("stage = 'packed'"),
+  unpaid: defineMoneyFilter("balance_paise > 0"),
+  unclaimed: defineOpenFilter("stage = 'packed' AND stage_at < $unclaimedBeforeMs"),
+  refundDue: defineMoneyFilter("balance_paise < 0 AND refund_due_paise > 0"),
+  deliveredToday: defineDeliveredFilter("stage_at >= $todayStartMs"),
+  delivered: defineDeliveredFilter("TRUE"),
+  cancelled: {
+    indexName: "cancelled_orders",
+    condition: "status = 'cancelled'",
+    sort: NEWEST_FIRST,
+  },
+  all: { condition: "invoice_no IS NOT NULL", sort: NEWEST_FIRST },
+};
+
+/** Returns the SQL parameters of `ORDER_FILTERS` that depend on the business date. */
+export const getDateParameters = (today) => ({
+  today,
+  todayStartMs: getDayStartMs(today),
+  unclaimedBeforeMs: getDayStartMs(addDays(today, -UNCLAIMED_AFTER_DAYS)),
+});
