@@ -1,1 +1,4 @@
-export const createPrintingAdapters = () => ({});
+import { pdf, printHtml } from "./pages";
+import { sharing } from "./sharing";
+
+export const createPrintingAdapters = () => ({ printer: { printHtml }, pdf, sharing });

@@ -1,1 +1,3 @@
-export const createPrintingFakes = () => ({});
+import { createFakeSharing } from "./fakeSharing";
+
+export const createPrintingFakes = () => createFakeSharing();
