@@ -36,6 +36,20 @@ export const DERIVED_TABLES = [
       SELECT account_id, store_id, sum(debit_paise), sum(credit_paise)
       FROM daily_account_totals GROUP BY 1, 2`,
   },
+  {
+    name: "daily_sales",
+    key: ENTRY_DATE_KEY,
+    condition: "business_date BETWEEN $firstId AND $lastId",
+    select: `
+      SELECT entry.business_date, entry.store_id, service_id, sac, tax_rate_basis_points,
+             coalesce(place_of_supply, ''), is_composition, buyer_gstin IS NOT NULL,
+             sum(sign * (amount_paise - line.discount_paise)),
+             sum(sign * cgst_paise), sum(sign * sgst_paise), sum(sign * igst_paise)
+      FROM journal_entries entry
+      CROSS JOIN invoices USING (revision_id) CROSS JOIN order_lines line USING (revision_id)
+      WHERE entry.business_date BETWEEN $firstId AND $lastId AND source_type = 'invoice'
+      GROUP BY 1, 2, 3, 4, 5, 6, 7, 8`,
+  },
 ];
 
 /** Counts the rows of a range that are stored but not expected, or expected but not stored. */

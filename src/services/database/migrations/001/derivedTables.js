@@ -1,3 +1,19 @@
+const addToDailySales = (condition) => `
+  INSERT INTO daily_sales
+  SELECT entry.business_date, entry.store_id, service_id, sac, tax_rate_basis_points,
+         coalesce(place_of_supply, ''), is_composition, buyer_gstin IS NOT NULL,
+         sign * (amount_paise - line.discount_paise),
+         sign * cgst_paise, sign * sgst_paise, sign * igst_paise
+  FROM invoices invoice
+  JOIN order_lines line ON line.revision_id = invoice.revision_id
+  JOIN journal_entries entry
+    ON entry.source_id = invoice.order_id AND entry.revision_id = invoice.revision_id
+  WHERE invoice.revision_id = NEW.revision_id AND ${condition}
+  ON CONFLICT DO UPDATE SET taxable_paise = taxable_paise + excluded.taxable_paise,
+                            cgst_paise = cgst_paise + excluded.cgst_paise,
+                            sgst_paise = sgst_paise + excluded.sgst_paise,
+                            igst_paise = igst_paise + excluded.igst_paise;`;
+
 // Derived tables are local, written in the transaction that changes their sources, and rebuildable.
 export const DERIVED_TABLES_SQL = `
 -- revision_id is the order's latest invoice, which a cancelled order keeps for display.
@@ -81,4 +97,41 @@ BEGIN
   ON CONFLICT DO UPDATE SET debit_paise = debit_paise + excluded.debit_paise,
                             credit_paise = credit_paise + excluded.credit_paise;
 END;
+
+-- Invoice lines times the sign of each of their journal entries, on the entry's date.
+-- place_of_supply is '' when the seller has no GSTIN.
+CREATE TABLE daily_sales (
+  business_date TEXT NOT NULL,
+  store_id TEXT NOT NULL,
+  service_id TEXT NOT NULL,
+  sac TEXT NOT NULL,
+  tax_rate_basis_points INTEGER NOT NULL,
+  place_of_supply TEXT NOT NULL,
+  is_composition INTEGER NOT NULL,
+  has_buyer_gstin INTEGER NOT NULL,
+  taxable_paise INTEGER NOT NULL,
+  cgst_paise INTEGER NOT NULL,
+  sgst_paise INTEGER NOT NULL,
+  igst_paise INTEGER NOT NULL,
+  PRIMARY KEY (business_date, store_id, service_id, sac, tax_rate_basis_points, place_of_supply,
+               is_composition, has_buyer_gstin)
+) STRICT, WITHOUT ROWID;
+
+-- A local save inserts the entry before the lines, and a merge may do the opposite. Whichever row
+-- of a pair arrives second adds the pair.
+CREATE TRIGGER order_lines_add_to_sales AFTER INSERT ON order_lines
+BEGIN ${addToDailySales("line.line_index = NEW.line_index")} END;
+
+CREATE TRIGGER journal_entries_add_to_sales AFTER INSERT ON journal_entries
+WHEN NEW.source_type = 'invoice'
+BEGIN ${addToDailySales("entry.id = NEW.id")} END;
+
+-- These cover the report figures that daily_sales cannot hold: invoice counts, number ranges and
+-- revenue by customer.
+CREATE INDEX invoice_sales_by_date ON invoices (business_date, invoice_series, invoice_sequence,
+  store_id, customer_id, buyer_gstin, place_of_supply, is_composition, subtotal_paise,
+  discount_paise);
+CREATE INDEX invoice_reversals_by_date
+  ON journal_entries (business_date, store_id, revision_id, cause_revision_id, sign)
+  WHERE source_type = 'invoice' AND cause_revision_id IS NOT NULL;
 `;
