@@ -6,6 +6,8 @@ export const UNCLAIMED_AFTER_DAYS = 30;
 export const ORDER_IS_OVERDUE = "(status = 'open' AND due_date < $today AND stage <> 'packed')";
 export const ORDER_IS_AWAITING_PICKUP =
   "(status = 'open' AND due_date < $today AND stage = 'packed')";
+export const ORDER_IS_UNCLAIMED =
+  "(status = 'open' AND stage = 'packed' AND stage_at < $unclaimedBeforeMs)";
 
 // `keys` maps a property of a list row to the SQL expression that it is sorted by.
 const BY_DUE_DATE = {
@@ -51,7 +53,7 @@ export const ORDER_FILTERS = {
   inProgress: defineOpenFilter("stage <> 'packed'"),
   ready: defineOpenFilter("stage = 'packed'"),
   unpaid: defineMoneyFilter("balance_paise > 0"),
-  unclaimed: defineOpenFilter("stage = 'packed' AND stage_at < $unclaimedBeforeMs"),
+  unclaimed: defineOpenFilter(ORDER_IS_UNCLAIMED),
   refundDue: defineMoneyFilter("balance_paise < 0 AND refund_due_paise > 0"),
   deliveredToday: defineDeliveredFilter("stage_at >= $todayStartMs"),
   delivered: defineDeliveredFilter("TRUE"),
