@@ -1,17 +1,27 @@
 import { deriveId } from "../database/ids";
 import { runWrite } from "../database/runService";
-import { ACCOUNT_IDS } from "../ledger/accounts";
-import { getAccountBalance } from "../ledger/balances";
 import { createDocument } from "../ledger/documents";
-import { PERMISSIONS, requireStoreAccess } from "../permissions";
-import { findStartingBalance, writeStartingBalance } from "../transfers/startingBalances";
+import { PERMISSIONS } from "../permissions";
+import { writeStartingBalance } from "../transfers/startingBalances";
 import { validateAmount, validateChoice, validateNote } from "../validation";
+import { readDrawer } from "./drawerState";
 
-/** The surplus at a store's first opening is the owner's money unless starting cash was entered. */
-const isStartingCash = async (reader, { storeId, sequence, kind }) =>
-  sequence === 1 &&
-  kind === "open" &&
-  !(await findStartingBalance(reader, { storeId, account: "cash" }));
+export const COUNT_KINDS = ["open", "close"];
+
+/**
+ * Compares a count with the books. The surplus at a store's first opening is the owner's starting
+ * cash, and no difference, unless starting cash was entered.
+ * @param {object} drawer See `getDrawer`.
+ * @param {{ kind: "open" | "close", countedPaise: number }} count
+ * @returns {{ startingCashPaise: number, differencePaise: number }} A shortage is negative.
+ */
+export const compareCount = (drawer, { kind, countedPaise }) => {
+  const surplusPaise = countedPaise - drawer.cashPaise;
+  const isFirstOpening = kind === "open" && !drawer.lastCount && !drawer.hasStartingCash;
+  return isFirstOpening && surplusPaise > 0
+    ? { startingCashPaise: surplusPaise, differencePaise: 0 }
+    : { startingCashPaise: 0, differencePaise: surplusPaise };
+};
 
 /**
  * Opens or closes a drawer with the counted cash, and posts the difference to Cash over/short.
@@ -22,28 +32,29 @@ const isStartingCash = async (reader, { storeId, sequence, kind }) =>
 export const countDrawer = (context, input) =>
   runWrite(context, PERMISSIONS.useDrawer, async (transaction) => {
     const storeId = input.storeId ?? transaction.storeId;
-    requireStoreAccess(transaction, storeId);
-    const { sequence } = await transaction.get(
-      "SELECT coalesce(max(sequence), 0) + 1 sequence FROM drawer_counts WHERE store_id = ?",
-      [storeId],
-    );
+    const drawer = await readDrawer(transaction, storeId);
     const count = {
       storeId,
-      sequence,
+      sequence: (drawer.lastCount?.sequence ?? 0) + 1,
       businessDate: transaction.today,
       countedAt: transaction.now,
-      kind: validateChoice(input.kind, ["open", "close"], "kind"),
+      kind: validateChoice(input.kind, COUNT_KINDS, "kind"),
       countedPaise: validateAmount(input.countedPaise, "countedPaise"),
-      expectedPaise: await getAccountBalance(transaction, { accountId: ACCOUNT_IDS.cash, storeId }),
       note: validateNote(input.note),
     };
 
-    const amountPaise = count.countedPaise - count.expectedPaise;
-    if (amountPaise > 0 && (await isStartingCash(transaction, count))) {
-      await writeStartingBalance(transaction, { storeId, account: "cash", amountPaise });
-      count.expectedPaise = count.countedPaise;
+    const { startingCashPaise } = compareCount(drawer, count);
+    if (startingCashPaise > 0) {
+      await writeStartingBalance(transaction, {
+        storeId,
+        account: "cash",
+        amountPaise: startingCashPaise,
+      });
     }
-    // Two devices that make the same count derive the same id, and so post one difference.
-    const sourceId = deriveId("drawer_count", storeId, sequence);
-    return createDocument(transaction, { sourceType: "drawer_count", sourceId, detail: count });
+    return createDocument(transaction, {
+      sourceType: "drawer_count",
+      // Two devices that make the same count derive the same id, and so post one difference.
+      sourceId: deriveId("drawer_count", storeId, count.sequence),
+      detail: { ...count, expectedPaise: drawer.cashPaise + startingCashPaise },
+    });
   });

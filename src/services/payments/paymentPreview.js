@@ -1,0 +1,36 @@
+import { roundToRupee } from "../../utils/money";
+import { applyCashRounding } from "./paymentRows";
+import { allocateOldestFirst } from "./recordPayment";
+
+const TENDER_STEPS_PAISE = [5000, 10000, 50000];
+
+/** Returns the round amounts above `amountPaise` that a customer is likely to hand over. */
+export const suggestTenderedAmounts = (amountPaise) => {
+  const amounts = TENDER_STEPS_PAISE.map((step) => Math.ceil(amountPaise / step) * step);
+  return [...new Set(amounts)].filter((tenderedPaise) => tenderedPaise > amountPaise);
+};
+
+/**
+ * Works out what recording a payment would do.
+ * @param {{ balancePaise: number, orders: object[] }} due See `getPaymentDue`.
+ * @param {{ amountPaise: number, method: string, isRounded: boolean, tenderedPaise: ?number }} payment
+ * @returns {{ receivedPaise: number, remainingPaise: number, roundedPaise: ?number,
+ *   changePaise: ?number, shares: object[] }} `roundedPaise` is null for whole rupees, and
+ *   `changePaise` is negative when too little was tendered. `shares` has `{ order, settledPaise,
+ *   remainingPaise }` for each order that receives money.
+ */
+export const previewPayment = (due, payment) => {
+  const { amountPaise, tenderedPaise } = payment;
+  const receivedPaise = applyCashRounding(payment).amountPaise;
+  const roundedPaise = roundToRupee(amountPaise);
+  return {
+    receivedPaise,
+    remainingPaise: due.balancePaise - amountPaise,
+    roundedPaise: roundedPaise === amountPaise ? null : roundedPaise,
+    changePaise: tenderedPaise === null ? null : tenderedPaise - receivedPaise,
+    shares: allocateOldestFirst(amountPaise, due.orders).map((share) => ({
+      ...share,
+      remainingPaise: share.order.balancePaise - share.settledPaise,
+    })),
+  };
+};
