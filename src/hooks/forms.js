@@ -24,24 +24,28 @@ export const useFormSubmit = (form, onValid, fieldNames = {}) => {
   });
 };
 
-/** The blocked navigation that `DiscardDialog` asks about. */
+/** The blocked action that `DiscardDialog` asks about. */
 export const useDiscardRequest = create((set) => ({
-  leaveScreen: null,
-  clearRequest: () => set({ leaveScreen: null }),
+  discardChanges: null,
+  clearRequest: () => set({ discardChanges: null }),
 }));
 
+/** Asks whether to drop unsaved input, and calls `discardChanges` if the answer is yes. */
+export const confirmDiscard = (discardChanges) => useDiscardRequest.setState({ discardChanges });
+
 /**
- * Asks before the screen closes while `hasChanges` is true. Returns a function that turns the
- * guard off; call it before navigating away after a save.
+ * Asks before the screen closes while `hasChanges` is true; `onBlocked(leaveScreen)` replaces the
+ * standard question. Returns a function that turns the guard off; call it before navigating away
+ * after a save.
  */
-export const useDiscardGuard = (hasChanges) => {
+export const useDiscardGuard = (hasChanges, onBlocked = confirmDiscard) => {
   const navigation = useNavigation();
   const isLeaveAllowedRef = useRef(false);
 
   usePreventRemove(hasChanges, ({ data }) => {
     const leaveScreen = () => navigation.dispatch(data.action);
     if (isLeaveAllowedRef.current) leaveScreen();
-    else useDiscardRequest.setState({ leaveScreen });
+    else onBlocked(leaveScreen);
   });
 
   return useCallback(() => {

@@ -3,20 +3,20 @@ import { useTranslation } from "react-i18next";
 import { useDiscardRequest } from "../../hooks/forms";
 import ConfirmDialog from "./ConfirmDialog";
 
-/** The question that `useDiscardGuard` asks. Mounted once, beside the navigator. */
+/** The question that `confirmDiscard` asks. Mounted once, beside the navigator. */
 const DiscardDialog = () => {
   const { t } = useTranslation();
-  const { leaveScreen, clearRequest } = useDiscardRequest();
+  const { discardChanges, clearRequest } = useDiscardRequest();
 
   return (
     <ConfirmDialog
-      isVisible={leaveScreen !== null}
+      isVisible={discardChanges !== null}
       isDestructive
       title={t("common.discard.title")}
       message={t("common.discard.message")}
       confirmLabel={t("common.discard.confirm")}
       cancelLabel={t("common.discard.cancel")}
-      onConfirm={leaveScreen}
+      onConfirm={discardChanges}
       onClose={clearRequest}
     />
   );

@@ -6,6 +6,7 @@ import Modal from "react-native-modal";
 import { Portal } from "react-native-paper";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { confirmDiscard } from "../../hooks/forms";
 import { colors, radii, spacing } from "../../styles/theme";
 import IconButton from "./IconButton";
 import Row from "./Row";
@@ -20,12 +21,14 @@ const SheetModal = ({
   footer,
   isScrollable = true,
   isTall,
+  hasChanges,
   gap = spacing.md,
   children,
 }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  const requestClose = () => (hasChanges ? confirmDiscard(onClose) : onClose());
 
   return (
     <Modal
@@ -37,8 +40,8 @@ const SheetModal = ({
       backdropColor={colors.backdrop}
       backdropOpacity={0.45}
       deviceHeight={frame.height}
-      onBackdropPress={() => onClose()}
-      onBackButtonPress={() => onClose()}
+      onBackdropPress={requestClose}
+      onBackButtonPress={requestClose}
       style={styles.modal}
     >
       <KeyboardAvoidingView
@@ -49,7 +52,7 @@ const SheetModal = ({
         <View
           role="dialog"
           aria-modal
-          onAccessibilityEscape={() => onClose()}
+          onAccessibilityEscape={requestClose}
           style={[styles.sheet, isTall && styles.tall, { paddingBottom: insets.bottom }]}
         >
           <Row style={styles.header}>
@@ -67,7 +70,7 @@ const SheetModal = ({
               icon="close"
               variant="plain"
               label={t("common.dismiss")}
-              onPress={onClose}
+              onPress={requestClose}
             />
           </Row>
           {isScrollable ? (
@@ -89,7 +92,8 @@ const SheetModal = ({
 
 /**
  * A bottom sheet. It renders through a portal and not in a native modal, because iOS cannot
- * present a second native modal beside an open one. The sheet opened last is on top.
+ * present a second native modal beside an open one. The sheet opened last is on top. With
+ * `hasChanges`, dismissing it asks first.
  */
 const Sheet = ({ isVisible = true, ...modalProps }) => {
   // A portal renders outside the screen, so the screen's navigation contexts are provided again.
