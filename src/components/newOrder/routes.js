@@ -1,1 +1,8 @@
-export const newOrderRoutes = [];
+import { PERMISSIONS } from "../../services/permissions";
+import CorrectInvoiceScreen from "./CorrectInvoiceScreen";
+import NewOrderScreen from "./NewOrderScreen";
+
+export const newOrderRoutes = [
+  { name: "NewOrder", component: NewOrderScreen, permission: PERMISSIONS.serveCustomers },
+  { name: "CorrectInvoice", component: CorrectInvoiceScreen, permission: PERMISSIONS.amendRecords },
+];

@@ -1,0 +1,37 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { createEditorStore, OrderEditorContext } from "../../context/OrderEditorContext";
+import { useCorrectionSetup } from "../../hooks/orderEditor";
+import { QueryState, Screen } from "../shared";
+import CorrectionFooter from "./CorrectionFooter";
+import OrderEditor from "./OrderEditor";
+
+const CorrectionEditor = ({ order, draft, terms }) => {
+  const { t } = useTranslation();
+  const [editorStore] = useState(() => createEditorStore({ draft, terms, isCorrection: true }));
+
+  return (
+    <OrderEditorContext value={editorStore}>
+      <OrderEditor
+        title={t("newOrder.correction.title")}
+        subtitle={order.invoiceNo}
+        footer={<CorrectionFooter order={order} />}
+      />
+    </OrderEditorContext>
+  );
+};
+
+const CorrectInvoiceScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const setupQuery = useCorrectionSetup(route.params.orderId);
+
+  if (setupQuery.data) return <CorrectionEditor {...setupQuery.data} />;
+  return (
+    <Screen title={t("newOrder.correction.title")} leading="close">
+      <QueryState query={setupQuery} />
+    </Screen>
+  );
+};
+
+export default CorrectInvoiceScreen;

@@ -1,0 +1,80 @@
+import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAdapters } from "../../context/AdaptersContext";
+import { useDraftTotals, useEditor, useEditorStore } from "../../context/OrderEditorContext";
+import { useDiscardGuard } from "../../hooks/forms";
+import { useCorrectInvoice } from "../../hooks/orderEditor";
+import { useToday } from "../../hooks/services";
+import { buildInvoiceInput } from "../../services/drafts/orderDraft";
+import { keepsInvoiceNumber } from "../../services/orders/invoiceRules";
+import { AmountRow, Card, ChipRow, ReasonDialog, useToast } from "../shared";
+import { DiscountChip } from "./TermChips";
+import TotalBar from "./TotalBar";
+
+const REASON_KEYS = ["quantity", "price", "garment", "discount", "customer"];
+
+const CorrectionFooter = ({ order }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { haptics } = useAdapters();
+  const { showToast } = useToast();
+  const today = useToday();
+  const editorStore = useEditorStore();
+  const correctInvoice = useCorrectInvoice();
+  const { totalPaise } = useDraftTotals();
+  const draft = useEditor((state) => state.draft);
+  const hasChanges = JSON.stringify(draft) !== JSON.stringify(editorStore.getInitialState().draft);
+  const allowLeave = useDiscardGuard(hasChanges);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { orderId, invoiceNo, paidPaise } = order;
+
+  const saveCorrection = async (reason) => {
+    await correctInvoice.mutateAsync({ ...buildInvoiceInput(draft), orderId, reason });
+    haptics.notifySuccess();
+    showToast(t("newOrder.correction.saved"));
+    allowLeave();
+    navigation.goBack();
+  };
+
+  return (
+    <>
+      <ChipRow>
+        <DiscountChip />
+      </ChipRow>
+      <TotalBar
+        label={t("common.save")}
+        isDisabled={!hasChanges}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ReasonDialog
+        isVisible={isConfirming}
+        title={t("newOrder.correction.confirmTitle", { invoiceNo })}
+        message={t(
+          keepsInvoiceNumber(order, today)
+            ? "newOrder.correction.sameNumber"
+            : "newOrder.correction.newNumber",
+        )}
+        reasons={REASON_KEYS.map((key) => t(`newOrder.correction.reasons.${key}`))}
+        confirmLabel={t("newOrder.correction.confirm")}
+        onConfirm={saveCorrection}
+        onClose={() => setIsConfirming(false)}
+      >
+        <Card isCompact>
+          <AmountRow label={t("newOrder.correction.oldTotal")} amountPaise={order.totalPaise} />
+          <AmountRow
+            label={t("newOrder.correction.newTotal")}
+            amountPaise={totalPaise}
+            emphasis="strong"
+          />
+          {paidPaise > 0 && (
+            <AmountRow label={t("newOrder.correction.paid")} amountPaise={paidPaise} />
+          )}
+        </Card>
+      </ReasonDialog>
+    </>
+  );
+};
+
+export default CorrectionFooter;

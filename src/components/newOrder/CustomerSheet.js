@@ -1,0 +1,97 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useEditorActions } from "../../context/OrderEditorContext";
+import { useCustomers } from "../../hooks/customers";
+import { spacing } from "../../styles/theme";
+import { formatPhoneNumber } from "../../utils/phoneNumbers";
+import { normalizeLine } from "../../utils/text";
+import { Avatar, Badge, ListRow, PagedList, SearchField, Sheet, Text } from "../shared";
+import NewCustomerSheet from "./NewCustomerSheet";
+
+const CustomerSearch = ({ onSelect, onAdd }) => {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState("");
+  const customersQuery = useCustomers({ searchText });
+  const typedText = normalizeLine(searchText);
+
+  const renderCustomer = ({ item: { id, name, phone, owedPaise } }) => (
+    <ListRow
+      left={<Avatar name={name} />}
+      title={name}
+      subtitle={formatPhoneNumber(phone)}
+      right={
+        owedPaise > 0 && <Badge tone="coral" label={t("newOrder.customer.owes", { owedPaise })} />
+      }
+      onPress={() => onSelect(id)}
+    />
+  );
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t("newOrder.customer.placeholder")}
+        style={styles.search}
+      />
+      <ListRow
+        icon="account-plus-outline"
+        title={
+          typedText ? t("newOrder.customer.addNamed", { typedText }) : t("newOrder.customer.add")
+        }
+        titleTone="primary"
+        onPress={() => onAdd(typedText)}
+        style={styles.addRow}
+      />
+      <PagedList
+        query={customersQuery}
+        renderItem={renderCustomer}
+        gap={0}
+        contentContainerStyle={styles.list}
+        empty={
+          <Text variant="small" tone="secondary" align="center" style={styles.empty}>
+            {t(typedText ? "newOrder.customer.noMatch" : "newOrder.customer.empty")}
+          </Text>
+        }
+      />
+    </>
+  );
+};
+
+const CustomerSheet = ({ onClose }) => {
+  const { t } = useTranslation();
+  const { changeDraft } = useEditorActions();
+  const [newCustomerText, setNewCustomerText] = useState(null);
+
+  const selectCustomer = (customerId) => {
+    changeDraft({ customerId });
+    onClose();
+  };
+
+  if (newCustomerText !== null) {
+    return (
+      <NewCustomerSheet
+        initialText={newCustomerText}
+        onSelect={selectCustomer}
+        onClose={() => setNewCustomerText(null)}
+      />
+    );
+  }
+  return (
+    <Sheet title={t("newOrder.customer.choose")} isTall isScrollable={false} onClose={onClose}>
+      <CustomerSearch onSelect={selectCustomer} onAdd={setNewCustomerText} />
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
+  addRow: { gap: 14, paddingHorizontal: 18 },
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  empty: { padding: spacing.xxl },
+});
+
+export default CustomerSheet;

@@ -1,0 +1,74 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+
+import { searchMenu } from "../../services/drafts/serviceMenus";
+import { spacing } from "../../styles/theme";
+import { normalizeLine } from "../../utils/text";
+import { Divider, ListRow, SearchField, Sheet } from "../shared";
+import { formatListPrice } from "./lineText";
+import { useAddItem } from "./useAddItem";
+
+const GarmentSearchSheet = ({ menu, onClose }) => {
+  const { t } = useTranslation();
+  const addItem = useAddItem();
+  const [searchText, setSearchText] = useState("");
+  const typedName = normalizeLine(searchText);
+
+  const selectItem = (item) => {
+    onClose();
+    addItem(item);
+  };
+
+  const unlistedRow = (
+    <ListRow
+      icon="plus"
+      title={
+        typedName
+          ? t("newOrder.search.addNamed", { name: typedName })
+          : t("newOrder.search.addOther")
+      }
+      titleTone="primary"
+      subtitle={t("newOrder.search.addHint")}
+      onPress={() => selectItem({ ...menu.unlistedItem, garmentName: typedName || null })}
+    />
+  );
+
+  return (
+    <Sheet title={menu.serviceName} isTall isScrollable={false} onClose={onClose}>
+      <SearchField
+        value={searchText}
+        onChangeText={setSearchText}
+        placeholder={t("newOrder.search.placeholder")}
+        style={styles.search}
+      />
+      <FlatList
+        data={searchMenu(menu, searchText)}
+        keyExtractor={(item) => item.garmentTypeId}
+        keyboardShouldPersistTaps="handled"
+        initialNumToRender={12}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={typedName ? null : unlistedRow}
+        ListFooterComponent={typedName ? unlistedRow : null}
+        renderItem={({ item }) => (
+          <ListRow
+            label={item.garmentName}
+            icon={item.icon}
+            tone="neutral"
+            title={item.garmentName}
+            value={formatListPrice(t, item)}
+            onPress={() => selectItem(item)}
+          />
+        )}
+        contentContainerStyle={styles.list}
+      />
+    </Sheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  search: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
+  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+});
+
+export default GarmentSearchSheet;

@@ -1,0 +1,48 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { createEditorStore, OrderEditorContext } from "../../context/OrderEditorContext";
+import { useDraftAutosave, useNewOrderSetup } from "../../hooks/orderEditor";
+import { EMPTY_DRAFT } from "../../services/drafts/orderDraft";
+import { QueryState, Screen, useToast } from "../shared";
+import NewOrderFooter from "./NewOrderFooter";
+import NewOrderStart from "./NewOrderStart";
+import OrderEditor from "./OrderEditor";
+
+const NewOrderEditor = ({ terms, storedDraft, request }) => {
+  const { t } = useTranslation();
+  const { showErrorToast } = useToast();
+  const [editorStore] = useState(() =>
+    createEditorStore({ draft: storedDraft ?? EMPTY_DRAFT, terms }),
+  );
+  useDraftAutosave(editorStore, showErrorToast);
+
+  // A sync can change the tax rate while the order is open.
+  useEffect(() => {
+    editorStore.setState({ terms });
+  }, [editorStore, terms]);
+
+  return (
+    <OrderEditorContext value={editorStore}>
+      <OrderEditor
+        title={t("newOrder.title")}
+        notice={<NewOrderStart {...request} />}
+        footer={<NewOrderFooter />}
+      />
+    </OrderEditorContext>
+  );
+};
+
+const NewOrderScreen = ({ route }) => {
+  const { t } = useTranslation();
+  const setupQuery = useNewOrderSetup();
+
+  if (setupQuery.data) return <NewOrderEditor {...setupQuery.data} request={route.params} />;
+  return (
+    <Screen title={t("newOrder.title")} leading="close">
+      <QueryState query={setupQuery} />
+    </Screen>
+  );
+};
+
+export default NewOrderScreen;

@@ -1,0 +1,87 @@
+import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
+import { EMPTY_DRAFT, isDraftEmpty } from "../../services/drafts/orderDraft";
+import { Banner, Button, ConfirmDialog } from "../shared";
+import CustomerSheet from "./CustomerSheet";
+import { useDraftCustomer } from "./useDraftCustomer";
+import { useRepeatOrder } from "./useRepeatOrder";
+
+/**
+ * Starts the order that the route asks for. A restored draft is never replaced without a question.
+ * While there are no lines, offers to repeat the customer's last order.
+ */
+const NewOrderStart = ({ customerId = null, repeatOrderId }) => {
+  const { t } = useTranslation();
+  const { changeDraft, openSheet } = useEditorActions();
+  const repeatOrder = useRepeatOrder();
+  const customer = useDraftCustomer().data;
+  const [hasContent, hasLines, draftCustomerId] = useEditor(({ draft }) => [
+    !isDraftEmpty(draft),
+    draft.lines.length > 0,
+    draft.customerId,
+  ]);
+  const isOtherOrderRequested =
+    Boolean(repeatOrderId) || (customerId !== null && customerId !== draftCustomerId);
+  const [isRestored, setIsRestored] = useState(hasContent);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(
+    hasContent && isOtherOrderRequested,
+  );
+
+  const startOrder = () => {
+    changeDraft({ ...EMPTY_DRAFT, customerId });
+    if (repeatOrderId) repeatOrder(repeatOrderId);
+    else if (!customerId) openSheet(CustomerSheet);
+  };
+  const discardAndStart = () => {
+    setIsRestored(false);
+    startOrder();
+  };
+
+  const startUnlessRestored = useEffectEvent(() => {
+    if (!isRestored) startOrder();
+  });
+  useEffect(() => {
+    startUnlessRestored();
+  }, []);
+
+  return (
+    <>
+      {isRestored && hasContent && (
+        <Banner
+          tone="warning"
+          icon="history"
+          message={t("newOrder.restored.notice")}
+          actionLabel={t("newOrder.restored.startOver")}
+          onAction={() => setIsConfirmingDiscard(true)}
+        />
+      )}
+      {!hasLines && Boolean(customer?.lastOrderId) && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="repeat"
+          label={t("newOrder.repeat.action")}
+          onPress={() => repeatOrder(customer.lastOrderId)}
+        />
+      )}
+      <ConfirmDialog
+        isVisible={isConfirmingDiscard}
+        isDestructive
+        title={
+          customer
+            ? t("newOrder.restored.namedTitle", { name: customer.name })
+            : t("newOrder.restored.title")
+        }
+        message={t("newOrder.leave.discardHint")}
+        confirmLabel={t("common.discard.confirm")}
+        cancelLabel={t("newOrder.restored.resume")}
+        onConfirm={discardAndStart}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    </>
+  );
+};
+
+export default NewOrderStart;

@@ -1,0 +1,33 @@
+import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
+import { useCatalog } from "../../hooks/catalog";
+import { QueryState, Screen } from "../shared";
+import CustomerCard from "./CustomerCard";
+import GarmentPicker from "./GarmentPicker";
+import LineList from "./LineList";
+import { ExpressChip } from "./TermChips";
+
+const OpenSheet = () => {
+  const sheet = useEditor((state) => state.sheet);
+  const { closeSheet } = useEditorActions();
+
+  return sheet && <sheet.component key={sheet.key} {...sheet.props} onClose={closeSheet} />;
+};
+
+/** The customer, garments and lines of an order. New order and Correct invoice both use it. */
+const OrderEditor = ({ notice, ...screenProps }) => {
+  const catalogQuery = useCatalog();
+
+  return (
+    <Screen leading="close" right={<ExpressChip />} {...screenProps}>
+      <CustomerCard />
+      {notice}
+      <QueryState query={catalogQuery}>
+        {(catalog) => <GarmentPicker catalog={catalog} />}
+      </QueryState>
+      <LineList />
+      <OpenSheet />
+    </Screen>
+  );
+};
+
+export default OrderEditor;
