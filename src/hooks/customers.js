@@ -1,5 +1,6 @@
 import { keepPreviousData } from "@tanstack/react-query";
 
+import { getCustomerStatement } from "../services/customers/customerStatement";
 import { setOpeningBalance } from "../services/customers/openingBalances";
 import {
   findCustomerByPhone,
@@ -33,6 +34,11 @@ export const useCustomerByPhone = (phoneText) => {
     { enabled: phone !== null },
   );
 };
+
+export const useCustomerStatement = (input) =>
+  useServiceQuery("customerStatement", getCustomerStatement, input, {
+    placeholderData: keepPreviousData,
+  });
 
 export const useCreateCustomer = () => useServiceMutation(createCustomer);
 

@@ -1,10 +1,13 @@
 import { refundOrder, voidPayment, writeOffBalance } from "../services/payments/amendPayments";
+import { getPaymentDue } from "../services/payments/paymentDue";
 import { recordCustomerPayment, recordPayment } from "../services/payments/recordPayment";
-import { useServiceMutation } from "./services";
+import { useServiceMutation, useServiceQuery } from "./services";
 
-export const useRecordPayment = () => useServiceMutation(recordPayment);
+export const usePaymentDue = (input) => useServiceQuery("paymentDue", getPaymentDue, input);
 
-export const useRecordCustomerPayment = () => useServiceMutation(recordCustomerPayment);
+/** Pays one order, or without an `orderId` a customer's orders, oldest first. */
+export const useRecordPayment = ({ orderId }) =>
+  useServiceMutation(orderId ? recordPayment : recordCustomerPayment);
 
 export const useRefundOrder = () => useServiceMutation(refundOrder);
 

@@ -1,1 +1,6 @@
-export const paymentsRoutes = [];
+import { PERMISSIONS } from "../../services/permissions";
+import TakePaymentScreen from "./TakePaymentScreen";
+
+export const paymentsRoutes = [
+  { name: "TakePayment", component: TakePaymentScreen, permission: PERMISSIONS.serveCustomers },
+];

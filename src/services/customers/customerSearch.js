@@ -20,3 +20,10 @@ export const parseCustomerSearch = (searchText) => {
   const words = text.replace(/[\\%_]/g, "\\$&").split(" ");
   return { namePattern: `%${words.join("%")}%`, phoneDigits: extractPhoneDigits(text) };
 };
+
+/** Returns `{ phone }` or `{ name }`, to start a new customer from a search that found nobody. */
+export const convertSearchToCustomer = (searchText) => {
+  const text = normalizeLine(searchText);
+  const phone = extractPhoneDigits(text);
+  return phone ? { phone } : { name: text };
+};

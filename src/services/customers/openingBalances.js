@@ -14,6 +14,12 @@ import { getCustomerRow } from "./customerRows";
 export const getOpeningBalanceId = (customerId, storeId) =>
   deriveId("opening_balance", customerId, storeId);
 
+/** Returns the summary of a customer's old dues in the active store, or null. */
+export const findOpeningBalance = (reader, customerId) =>
+  reader.get("SELECT * FROM order_summaries WHERE order_id = ?", [
+    getOpeningBalanceId(customerId, reader.storeId),
+  ]);
+
 const buildDocument = ({ orderId, storeId, customerId, invoiceDate }, amountPaise) => ({
   sourceType: "opening_balance",
   sourceId: orderId,
@@ -50,9 +56,7 @@ export const setOpeningBalance = (context, input) =>
   runWrite(context, PERMISSIONS.manageBusiness, async (transaction) => {
     const amountPaise = validateAmount(input.amountPaise);
     const customer = await getCustomerRow(transaction, input.customerId);
-    const order = await transaction.get("SELECT * FROM order_summaries WHERE order_id = ?", [
-      getOpeningBalanceId(customer.id, transaction.storeId),
-    ]);
+    const order = await findOpeningBalance(transaction, customer.id);
     if (amountPaise === (order?.totalPaise ?? 0)) return order;
     if (!order) return insertOpeningBalance(transaction, input);
 

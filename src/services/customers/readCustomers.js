@@ -9,6 +9,7 @@ import {
   getCustomerRow,
 } from "./customerRows";
 import { CUSTOMER_MATCHES_SEARCH, parseCustomerSearch } from "./customerSearch";
+import { findOpeningBalance } from "./openingBalances";
 
 const LIST_COLUMNS = `customer.id, customer.name, customer.phone,
   ${CUSTOMER_IS_ARCHIVED} is_archived`;
@@ -65,16 +66,15 @@ export const listCustomers = (context, { searchText = "", filter = "active", cur
   });
 
 /**
- * Returns a `customers` row with `owedPaise`, `owedInStorePaise` (in the active store),
- * `refundDuePaise`, `orderCount`, `billedPaise`, `hasHistory` and `lastOrderId` (the latest order
- * that is not cancelled, or null).
+ * Returns a `customers` row with `owedPaise`, `refundDuePaise`, `orderCount`, `billedPaise`,
+ * `hasHistory`, `lastOrderId` (the latest order that is not cancelled, or null) and
+ * `openingBalance` (the summary of their old dues in the active store, or null).
  */
 export const getCustomer = (context, { customerId }) =>
   runRead(context, PERMISSIONS.serveCustomers, async (reader) => ({
     ...(await getCustomerRow(reader, customerId)),
     ...(await reader.get(
       `SELECT ${SUM_OWED} owed_paise,
-              coalesce(sum(iif(store_id = $storeId, max(balance_paise, 0), 0)), 0) owed_in_store_paise,
               coalesce(sum(refund_due_paise), 0) refund_due_paise,
               count(invoice_no) order_count, count(*) has_history,
               coalesce(sum(iif(status IN ('open', 'delivered'), total_paise, 0)), 0) billed_paise,
@@ -82,8 +82,9 @@ export const getCustomer = (context, { customerId }) =>
                WHERE customer_id = $customerId AND status IN ('open', 'delivered')
                ORDER BY created_at DESC LIMIT 1) last_order_id
        FROM order_summaries WHERE customer_id = $customerId`,
-      { customerId, storeId: reader.storeId },
+      { customerId },
     )),
+    openingBalance: await findOpeningBalance(reader, customerId),
   }));
 
 /**

@@ -16,26 +16,25 @@ const listOtherStoreDues = (reader, { customerId, orderId }) =>
   );
 
 /**
- * Returns what can be paid in the active store, for one order or for all of a customer's.
+ * Returns what is owed on one order, or on all of a customer's. `owedPaise` covers every store;
+ * `balancePaise` and `orders` (unpaid summaries, oldest first) are what the active store can take.
  * @param {{ orderId?: string, customerId?: string }} input One of the two.
- * @returns {Promise<{ customerName: string, invoiceNo: ?string, balancePaise: number,
- *   orders: object[], otherStoreDues: { storeId: string, storeName: string, owedPaise: number }[] }>}
- *   `orders` are the unpaid summaries, oldest first.
+ * @returns {Promise<{ customerName: string, invoiceNo?: string, rack?: string, owedPaise: number,
+ *   balancePaise: number, orders: object[],
+ *   otherStoreDues: { storeId: string, storeName: string, owedPaise: number }[] }>}
  */
 export const getPaymentDue = (context, input) =>
   runRead(context, PERMISSIONS.serveCustomers, async (reader) => {
     const { orderId } = input;
-    const { customerId, invoiceNo = null } = orderId
+    const { customerId, invoiceNo, rack } = orderId
       ? await getOrderSummary(reader, orderId)
       : input;
-    const customer = await getCustomerRow(reader, customerId);
+    const { name: customerName } = await getCustomerRow(reader, customerId);
     const unpaidOrders = await listUnpaidOrders(reader, customerId);
     const orders = unpaidOrders.filter((order) => !orderId || order.orderId === orderId);
-    return {
-      customerName: customer.name,
-      invoiceNo,
-      orders,
-      balancePaise: sumBy(orders, (order) => order.balancePaise),
-      otherStoreDues: await listOtherStoreDues(reader, { customerId, orderId }),
-    };
+    const otherStoreDues = await listOtherStoreDues(reader, { customerId, orderId });
+
+    const balancePaise = sumBy(orders, (order) => order.balancePaise);
+    const owedPaise = balancePaise + sumBy(otherStoreDues, (storeDue) => storeDue.owedPaise);
+    return { customerName, invoiceNo, rack, owedPaise, balancePaise, orders, otherStoreDues };
   });

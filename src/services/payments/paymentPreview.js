@@ -14,20 +14,20 @@ export const suggestTenderedAmounts = (amountPaise) => {
  * Works out what recording a payment would do.
  * @param {{ balancePaise: number, orders: object[] }} due See `getPaymentDue`.
  * @param {{ amountPaise: number, method: string, isRounded: boolean, tenderedPaise: ?number }} payment
- * @returns {{ receivedPaise: number, remainingPaise: number, roundedPaise: ?number,
- *   changePaise: ?number, shares: object[] }} `roundedPaise` is null for whole rupees, and
- *   `changePaise` is negative when too little was tendered. `shares` has `{ order, settledPaise,
- *   remainingPaise }` for each order that receives money.
+ * @returns {{ isWithinBalance: boolean, receivedPaise: number, remainingPaise: number,
+ *   roundedPaise: ?number, changePaise: number, shares: object[] }} `roundedPaise` is null for
+ *   whole rupees. `shares` has `{ order, settledPaise, remainingPaise }` for each order paid.
  */
 export const previewPayment = (due, payment) => {
-  const { amountPaise, tenderedPaise } = payment;
+  const { amountPaise, method, tenderedPaise } = payment;
   const receivedPaise = applyCashRounding(payment).amountPaise;
   const roundedPaise = roundToRupee(amountPaise);
   return {
+    isWithinBalance: amountPaise > 0 && amountPaise <= due.balancePaise,
     receivedPaise,
     remainingPaise: due.balancePaise - amountPaise,
     roundedPaise: roundedPaise === amountPaise ? null : roundedPaise,
-    changePaise: tenderedPaise === null ? null : tenderedPaise - receivedPaise,
+    changePaise: method === "cash" ? Math.max((tenderedPaise ?? 0) - receivedPaise, 0) : 0,
     shares: allocateOldestFirst(amountPaise, due.orders).map((share) => ({
       ...share,
       remainingPaise: share.order.balancePaise - share.settledPaise,
