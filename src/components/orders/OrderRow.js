@@ -6,7 +6,8 @@ import { StyleSheet } from "react-native";
 import { useFormat } from "../../hooks/format";
 import { spacing } from "../../styles/theme";
 import { getBusinessDate } from "../../utils/dates";
-import { Badge, Card, Row, StageBadge, Text } from "../shared";
+import { Card, Row, StageBadge, Text } from "../shared";
+import ExpressBadge from "./ExpressBadge";
 
 /** Returns null for a row without amounts, and for a cancelled order with nothing to refund. */
 const getSettlement = (order) => {
@@ -40,7 +41,7 @@ const OrderRow = ({ order, isCustomerHidden }) => {
           <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
             {isCustomerHidden ? formatDate(getBusinessDate(order.createdAt)) : order.customerName}
           </Text>
-          {order.isExpress && <Badge label={t("common.express")} tone="coral" icon="flash" />}
+          {order.isExpress && <ExpressBadge />}
         </Row>
         {settlement && (
           <Text variant="bodyStrong" tone={settlement.tone} isTabular>

@@ -6,6 +6,9 @@ import { getDateParameters, ORDER_FILTERS } from "./orderFilters";
 import { countOrders, selectOrderPage } from "./orderPages";
 import { searchOrders } from "./searchOrders";
 
+const hasAnyOrder = async (reader) =>
+  Boolean(await reader.get("SELECT 1 FROM invoices WHERE invoice_series > '' LIMIT 1"));
+
 /**
  * Returns a page of orders. Open orders are sorted by due date, with those awaiting pickup last;
  * the others are newest first. Rows carry no amounts for workshop staff.
@@ -18,8 +21,8 @@ import { searchOrders } from "./searchOrders";
  * @param {string} [input.customerId]
  * @param {string} [input.searchText] Replaces `filter`, `stage` and `dueDate`; see `searchOrders`.
  * @param {object} [input.cursor]
- * @returns {Promise<{ rows: object[], nextCursor: ?object, totalCount?: number }>} `totalCount` is
- *   on the first page of a filter of open orders.
+ * @returns {Promise<{ rows: object[], nextCursor: ?object, sortName: string }>} A filter's first
+ *   page adds `hasAnyOrder` (in the whole business) and, for open orders, `totalCount`.
  */
 export const listOrders = async (context, input = {}) => {
   const { filter: filterName = "all", stage, dueDate, customerId, cursor } = input;
@@ -34,7 +37,11 @@ export const listOrders = async (context, input = {}) => {
 
     const parameters = { ...scope, stage, dueOnDate: dueDate };
     const page = await selectOrderPage(reader, filter, parameters, cursor);
-    if (cursor || !filter.isOpen) return page;
-    return { ...page, totalCount: await countOrders(reader, filter, parameters) };
+    if (cursor) return page;
+    return {
+      ...page,
+      totalCount: filter.isOpen ? await countOrders(reader, filter, parameters) : undefined,
+      hasAnyOrder: page.rows.length > 0 || (await hasAnyOrder(reader)),
+    };
   });
 };

@@ -9,8 +9,10 @@ export const ORDER_IS_AWAITING_PICKUP =
 export const ORDER_IS_UNCLAIMED =
   "(status = 'open' AND stage = 'packed' AND stage_at < $unclaimedBeforeMs)";
 
-// `keys` maps a property of a list row to the SQL expression that it is sorted by.
+// `name` is the row property by which a list is grouped. `keys` maps the row properties of the
+// sort order to their SQL expressions.
 const BY_DUE_DATE = {
+  name: "dueDate",
   direction: "ASC",
   keys: {
     isAwaitingPickup: ORDER_IS_AWAITING_PICKUP,
@@ -19,8 +21,13 @@ const BY_DUE_DATE = {
     orderId: "order_id",
   },
 };
-const BY_DELIVERY_TIME = { direction: "DESC", keys: { stageAt: "stage_at", orderId: "order_id" } };
+const BY_DELIVERY_TIME = {
+  name: "stageAt",
+  direction: "DESC",
+  keys: { stageAt: "stage_at", orderId: "order_id" },
+};
 export const NEWEST_FIRST = {
+  name: "createdAt",
   direction: "DESC",
   keys: { createdAt: "created_at", orderId: "order_id" },
 };

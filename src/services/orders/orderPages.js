@@ -43,7 +43,8 @@ export const selectOrderPage = async (reader, filter, parameters, cursor) => {
      ) ORDER BY ${orderBy}`,
     { ...parameters, ...cursor },
   );
-  return createPage(rows, (row) => Object.fromEntries(keyNames.map((name) => [name, row[name]])));
+  const getCursor = (row) => Object.fromEntries(keyNames.map((name) => [name, row[name]]));
+  return { ...createPage(rows, getCursor), sortName: filter.sort.name };
 };
 
 /** Counts the rows on all pages of `selectOrderPage`. */

@@ -1,0 +1,7 @@
+/** Returns "Saree", or "Bag of 12 pieces" for the single tag of a line priced by weight. */
+export const formatGarmentName = (t, { garmentName, serviceName, isBag, linePieceCount }) =>
+  isBag ? t("orders.bag", { pieceCount: linePieceCount }) : (garmentName ?? serviceName);
+
+/** Returns "Saree · Dry clean". */
+export const formatGarmentTitle = (t, garment) =>
+  [...new Set([formatGarmentName(t, garment), garment.serviceName])].join(" · ");
