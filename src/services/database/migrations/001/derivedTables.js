@@ -41,6 +41,7 @@ CREATE TABLE order_summaries (
   piece_count INTEGER NOT NULL
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX orders_by_time ON order_summaries (created_at);
+CREATE INDEX orders_by_store ON order_summaries (store_id, created_at);
 CREATE INDEX orders_by_customer ON order_summaries (customer_id, created_at);
 CREATE INDEX open_orders ON order_summaries (due_date, created_at, store_id, stage)
   WHERE status = 'open';

@@ -58,7 +58,6 @@ CREATE TABLE invoices (
   CHECK (total_paise = subtotal_paise - discount_paise + tax_paise)
 ) STRICT, WITHOUT ROWID;
 CREATE INDEX invoices_by_number ON invoices (invoice_series, invoice_sequence);
-CREATE INDEX invoices_by_date ON invoices (business_date);
 
 CREATE TABLE order_lines (
   revision_id TEXT NOT NULL REFERENCES invoices,

@@ -1,0 +1,16 @@
+import { addMonths, countDays, getBusinessDate, getMonthStart } from "../../src/utils/dates";
+import { generateShop } from "./generateShop";
+
+/** Writes the demo shop: two stores and six whole months of history before the current one. */
+export const generateDemoShop = (context, { onProgress } = {}) => {
+  const today = getBusinessDate(context.clock.now());
+  return generateShop(context, {
+    orderCount: 240,
+    dayCount: countDays(addMonths(getMonthStart(today), -6), today) + 1,
+    storeCount: 2,
+    customerCount: 60,
+    drawerDayCount: 7,
+    seed: 1,
+    onProgress,
+  });
+};

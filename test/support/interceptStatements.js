@@ -1,0 +1,17 @@
+/** Wraps a SQLite adapter so that `onStatement(sql, parameters)` runs before every statement. */
+export const interceptStatements = (sqlite, onStatement) => ({
+  ...sqlite,
+  openConnection: async (name) => {
+    const connection = await sqlite.openConnection(name);
+    const intercept = (methodName) => async (sql, parameters) => {
+      onStatement(sql, parameters);
+      return connection[methodName](sql, parameters);
+    };
+    return {
+      ...connection,
+      execAsync: intercept("execAsync"),
+      runAsync: intercept("runAsync"),
+      getAllAsync: intercept("getAllAsync"),
+    };
+  },
+});
