@@ -1,1 +1,3 @@
-export const createDriveStandIns = () => ({});
+import { createDriveFakes } from "../../../test/fakes/drive";
+
+export const createDriveStandIns = ({ clock }) => createDriveFakes({ clock });

@@ -1,7 +1,7 @@
 // Columns are snake_case in SQL and camelCase in JavaScript. Columns named is_*, has_* or can_*
 // are booleans, and those in JSON_COLUMNS are arrays.
-const JSON_COLUMNS = new Set(["tag_codes", "revoked_event_ids"]);
-const BOOLEAN_COLUMN = /^(is|has|can)_/;
+export const JSON_COLUMNS = new Set(["tag_codes", "revoked_event_ids"]);
+export const BOOLEAN_COLUMN = /^(is|has|can)_/;
 
 export const convertToCamelCase = (name) =>
   name.replace(/_([a-z0-9])/g, (match, character) => character.toUpperCase());

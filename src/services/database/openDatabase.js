@@ -1,17 +1,7 @@
+import { createTaskQueue } from "../../utils/taskQueue";
 import { createExecutor } from "./executor";
 import { migrateDatabase } from "./migrate";
 import { runTransaction } from "./runTransaction";
-
-/** Returns a function that runs async tasks one at a time, in call order. */
-const createTaskQueue = () => {
-  let tail = Promise.resolve();
-  return (task) => {
-    const result = tail.then(task);
-    // The caller receives the rejection through `result`; the queue only needs to continue.
-    tail = result.catch(() => {});
-    return result;
-  };
-};
 
 const openMigratedConnection = async (sqlite, name) => {
   const connection = await sqlite.openConnection(name);

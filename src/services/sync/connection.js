@@ -1,0 +1,60 @@
+// The connection belongs to the phone, so it is kept in key-value storage: a restore leaves it as
+// it is, and a reinstall clears it even where the keychain keeps Google's token.
+import { runRead } from "../database/runService";
+import { PERMISSIONS } from "../permissions";
+import { findLocalBusiness, listDriveBusinesses } from "./businesses";
+import { forgetMarker } from "./marker";
+
+const ACCOUNT_EMAIL_KEY = "driveAccountEmail";
+export const MAX_DISCONNECTED_LOG_ROW_COUNT = 20_000;
+
+/** Anyone may connect on first run, where there is no owner yet. */
+const requireConnectionPermission = async (context) => {
+  if (!(await findLocalBusiness(context))) return;
+  await runRead(context, PERMISSIONS.manageBusiness, () => {});
+};
+
+/** @returns {Promise<?string>} The Google account that this phone syncs with, or null. */
+export const getAccountEmail = async ({ storage, driveAuth }) =>
+  driveAuth.isConfigured ? storage.getItem(ACCOUNT_EMAIL_KEY) : null;
+
+/** Stops syncing and deletes this phone's credentials. The files on Drive stay. */
+export const disconnectDrive = async (context) => {
+  await requireConnectionPermission(context);
+  await context.storage.removeItem(ACCOUNT_EMAIL_KEY);
+  await context.driveAuth.disconnect();
+};
+
+/**
+ * Disconnects, then signs in to a Google account. Nothing is uploaded until `enableSync`, so the
+ * caller can first ask what to do about another business in the account.
+ * @returns {Promise<?{ accountEmail: string, businesses: object[] }>} Null if the user cancels.
+ *   See `listDriveBusinesses`.
+ */
+export const signInToDrive = async (context) => {
+  await disconnectDrive(context);
+  if (!(await context.driveAuth.connect())) return null;
+  return {
+    accountEmail: await context.drive.getAccountEmail(),
+    businesses: await listDriveBusinesses(context),
+  };
+};
+
+/** Starts syncing with the account that `signInToDrive` returned. */
+export const enableSync = async (context, { accountEmail }) => {
+  await requireConnectionPermission(context);
+  await context.storage.setItem(ACCOUNT_EMAIL_KEY, accountEmail);
+};
+
+/** Clears a long change log while Drive is not connected; the next sync then sends every row. */
+export const trimChangeLog = async (context) => {
+  if (await getAccountEmail(context)) return;
+  await context.database.write(async (transaction) => {
+    const { rowCount } = await transaction.get(
+      `SELECT (SELECT max(seq) FROM change_log) - (SELECT min(seq) FROM change_log) + 1 row_count`,
+    );
+    if (rowCount <= MAX_DISCONNECTED_LOG_ROW_COUNT) return;
+    await transaction.run("DELETE FROM change_log");
+    await forgetMarker(transaction);
+  });
+};

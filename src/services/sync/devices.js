@@ -1,0 +1,34 @@
+import { insertRow, updateRow } from "../database/rows";
+import { runRead, runWrite } from "../database/runService";
+import { PERMISSIONS } from "../permissions";
+import { validateName } from "../validation";
+import { updateSyncState } from "./syncState";
+
+/** Adds this device to `devices` once. A new identity means a restore, so Drive is listed in full. */
+export const registerDevice = (context) =>
+  runWrite(context, PERMISSIONS.public, async (transaction) => {
+    const { device, now } = transaction;
+    if (await transaction.get("SELECT id FROM devices WHERE id = ?", [device.id])) return;
+    await insertRow(transaction, "devices", { id: device.id, code: device.code, createdAt: now });
+    await updateSyncState(transaction, { lastPulledAt: null });
+  });
+
+/**
+ * Lists the devices that have synced this business: this one, then the others, newest first.
+ * @returns {Promise<{ id: string, code: string, name: string, createdAt: number,
+ *   isCurrent: boolean }[]>} `name` is "" until the owner gives one.
+ */
+export const listDevices = (context) =>
+  runRead(context, PERMISSIONS.manageBusiness, (reader) =>
+    reader.all(
+      `SELECT id, code, name, created_at, id = ? is_current FROM devices
+       ORDER BY is_current DESC, created_at DESC`,
+      [reader.device.id],
+    ),
+  );
+
+/** @param {{ deviceId: string, name: string }} input */
+export const renameDevice = (context, { deviceId, name }) =>
+  runWrite(context, PERMISSIONS.manageBusiness, (transaction) =>
+    updateRow(transaction, "devices", deviceId, { name: validateName(name) }),
+  );
