@@ -30,7 +30,7 @@ export const createSessionStore = (clock) =>
     today: getBusinessDate(clock.now()),
     ...createIdleTimer(clock),
 
-    refreshToday: () => set({ today: getBusinessDate(clock.now()) }),
+    setToday: (today) => set({ today }),
     setAccess: (staff, storeId) => set({ staff, storeId }),
 
     signIn: (staff, storeId) => {

@@ -3,7 +3,6 @@ import { useCallback, useEffect, useRef, useState } from "react";
 
 import { useAdapters } from "../context/AdaptersContext";
 import { createSessionStore } from "../context/SessionContext";
-import { openBusinessData } from "../services/database/openBusinessData";
 
 // The database is local: nothing waits for a network, and data is fresh until the next commit.
 // Results are dropped on unmount, so a form never starts from outdated values.
@@ -12,8 +11,8 @@ const QUERY_CLIENT_OPTIONS = {
   mutations: { networkMode: "always", gcTime: 0 },
 };
 
-const openRuntime = async (adapters) => {
-  const { database, device } = await openBusinessData(adapters);
+const openRuntime = async (adapters, openData) => {
+  const { database, device } = await openData(adapters);
   const queryClient = new QueryClient({ defaultOptions: QUERY_CLIENT_OPTIONS });
   database.subscribe(() => queryClient.invalidateQueries());
   return { database, device, queryClient, sessionStore: createSessionStore(adapters.clock) };
@@ -23,7 +22,7 @@ const openRuntime = async (adapters) => {
  * Keeps the business data open while mounted. Returns `{ runtime, error, reopen }`, where `runtime`
  * is the database and device with their query cache and session.
  */
-export const useBusinessRuntime = () => {
+export const useBusinessRuntime = (openData) => {
   const adapters = useAdapters();
   const [result, setResult] = useState({});
   const [openCount, setOpenCount] = useState(0);
@@ -32,7 +31,7 @@ export const useBusinessRuntime = () => {
   useEffect(() => {
     let isCurrent = true;
     const opening = previousCloseRef.current
-      .then(() => openRuntime(adapters))
+      .then(() => openRuntime(adapters, openData))
       .then(
         (runtime) => ({ runtime }),
         (error) => ({ error }),
@@ -42,7 +41,7 @@ export const useBusinessRuntime = () => {
       isCurrent = false;
       previousCloseRef.current = opening.then(({ runtime }) => runtime?.database.close());
     };
-  }, [adapters, openCount]);
+  }, [adapters, openData, openCount]);
 
   const reopen = useCallback(() => {
     setResult({});

@@ -24,6 +24,10 @@ configure({ asyncUtilTimeout: 10_000 });
 const consoleMessages = [];
 
 beforeEach(() => {
+  // Queries on a real database finish at any time, so React schedules their renders as it does on
+  // a phone, and tests wait for the outcome.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+
   for (const method of ["warn", "error"]) {
     jest.spyOn(console, method).mockImplementation((...values) => {
       const message = format(...values);

@@ -19,6 +19,7 @@ export const files = {
   exists: async (path) => getEntry(path).exists,
   readBytes: async (path) => getFile(path).bytes(),
   writeBytes: async (path, bytes) => prepareDestination(path).write(bytes),
+  appendBytes: async (path, bytes) => prepareDestination(path).write(bytes, { append: true }),
   importFile: async (uri, path) =>
     new File(uri).copy(prepareDestination(path), { overwrite: true }),
   move: async (sourcePath, destinationPath) =>

@@ -1,1 +1,7 @@
-export const moreRoutes = [];
+import AboutScreen from "./AboutScreen";
+import MoreScreen from "./MoreScreen";
+
+export const moreRoutes = [
+  { name: "More", component: MoreScreen, tab: { icon: "dots-horizontal", labelKey: "more.title" } },
+  { name: "About", component: AboutScreen },
+];

@@ -1,5 +1,6 @@
 import { mergeCatalogs } from "../mergeCatalogs";
 import accounts from "./accounts.json";
+import app from "./app.json";
 import auth from "./auth.json";
 import backup from "./backup.json";
 import common from "./common.json";
@@ -22,6 +23,7 @@ import sync from "./sync.json";
 
 export const englishCatalog = mergeCatalogs([
   accounts,
+  app,
   auth,
   backup,
   common,

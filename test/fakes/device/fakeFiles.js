@@ -28,6 +28,14 @@ export const createFakeFiles = (store = new Map()) => {
     exists: async (path) => (await findPaths(path)).length > 0,
     importFile: (uri, path) => writeBytes(path, decodeDataUri(uri)),
 
+    appendBytes: async (path, bytes) => {
+      const existingBytes = (await store.get(path)) ?? [];
+      const joinedBytes = new Uint8Array(existingBytes.length + bytes.length);
+      joinedBytes.set(existingBytes);
+      joinedBytes.set(bytes, existingBytes.length);
+      await store.set(path, joinedBytes);
+    },
+
     move: async (sourcePath, destinationPath) => {
       await writeBytes(destinationPath, await readBytes(sourcePath));
       await store.delete(sourcePath);

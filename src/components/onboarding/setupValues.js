@@ -1,0 +1,24 @@
+import { parsePercent } from "../../utils/decimal";
+import { parseRupees } from "../../utils/money";
+
+export const BUSINESS_DEFAULTS = {
+  name: "",
+  ownerName: "",
+  gstin: "",
+  taxRate: "0",
+  invoicePrefix: "KL",
+};
+
+export const STORE_DEFAULTS = { name: "", code: "", address: "", phone: "", startingCash: "" };
+
+export const toBusinessInput = ({ name, gstin, taxRate, invoicePrefix }) => ({
+  name,
+  gstin,
+  invoicePrefix,
+  taxRateBasisPoints: parsePercent(taxRate).value,
+});
+
+export const toStoreInput = ({ startingCash, ...store }) => ({
+  ...store,
+  startingCashPaise: parseRupees(startingCash) ?? 0,
+});
