@@ -3,24 +3,36 @@
 export const JSON_COLUMNS = new Set(["tag_codes", "revoked_event_ids"]);
 export const BOOLEAN_COLUMN = /^(is|has|can)_/;
 
+/** Every statement converts its column names, and the code uses only a few hundred of them. */
+const memoize = (compute) => {
+  const results = new Map();
+  return (name) => {
+    if (!results.has(name)) results.set(name, compute(name));
+    return results.get(name);
+  };
+};
+
 export const convertToCamelCase = (name) =>
   name.replace(/_([a-z0-9])/g, (match, character) => character.toUpperCase());
 
-export const convertToSnakeCase = (name) =>
-  name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+export const convertToSnakeCase = memoize((name) =>
+  name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`),
+);
 
 const getDecoder = (column) => {
   if (BOOLEAN_COLUMN.test(column)) return Boolean;
   return JSON_COLUMNS.has(column) ? JSON.parse : (value) => value;
 };
 
+const describeColumn = memoize((name) => ({
+  name,
+  propertyName: convertToCamelCase(name),
+  decode: getDecoder(name),
+}));
+
 /** Converts the rows of one result set to their JavaScript form. */
 export const decodeRows = (rows) => {
-  const columns = Object.keys(rows[0] ?? {}).map((name) => ({
-    name,
-    propertyName: convertToCamelCase(name),
-    decode: getDecoder(name),
-  }));
+  const columns = Object.keys(rows[0] ?? {}).map(describeColumn);
   return rows.map((row) => {
     const decodedRow = {};
     for (const { name, propertyName, decode } of columns) {

@@ -1,4 +1,3 @@
-import { getMonthStart } from "../../utils/dates";
 import { runWrite } from "../database/runService";
 import { reviseDocument, voidDocument } from "../ledger/documents";
 import { settleRounding } from "../payments/settleRounding";
@@ -8,6 +7,7 @@ import { RuleError } from "../RuleError";
 import { validateReason } from "../validation";
 import { buildInvoice } from "./buildInvoice";
 import { insertOrderItems } from "./insertOrderItems";
+import { keepsInvoiceNumber } from "./invoiceRules";
 import { getInvoicedTerms } from "./invoiceTerms";
 import { getNextCreditNote, getNextInvoiceNumber } from "./numbering";
 import { listOrderLines } from "./orderLines";
@@ -19,9 +19,8 @@ const getInvoicedOrder = async (reader, orderId) => {
   return order;
 };
 
-/** A month's GST return may be filed once the month ends, so its invoices must not change. */
 const chooseNumbering = async (reader, order) => {
-  if (order.invoiceDate >= getMonthStart(reader.today)) {
+  if (keepsInvoiceNumber(order, reader.today)) {
     const numberAndDate = await reader.get(
       `SELECT invoice_no, invoice_series, invoice_sequence, business_date
        FROM invoices WHERE revision_id = ?`,

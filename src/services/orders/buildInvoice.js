@@ -2,11 +2,11 @@ import { sumBy } from "../../utils/collections";
 import { BASIS_POINTS_PER_WHOLE } from "../../utils/decimal";
 import { allocatePaise } from "../../utils/money";
 import { getCustomerRow } from "../customers/customerRows";
-import { RuleError } from "../RuleError";
 import { getPlaceOfSupply, splitLineTaxes } from "../tax/gst";
 import { validateAmount, validateInteger } from "../validation";
 import { assignTagCodes } from "./assignTagCodes";
 import { EXPRESS_SERVICE } from "./expressService";
+import { validateDiscount } from "./invoiceRules";
 import { calculateLineAmount, calculateOrderTotals } from "./invoiceTotals";
 import { resolveOrderLines } from "./orderLines";
 
@@ -33,9 +33,7 @@ const calculateValidTotals = (lines, input, terms) => {
   const totals = calculateOrderTotals({ ...terms, lines, discountPaise, discountBasisPoints });
   const { subtotalPaise, totalPaise } = totals;
   validateAmount(Math.max(subtotalPaise, totalPaise), "lines");
-  if (discountPaise > subtotalPaise) {
-    throw new RuleError("DISCOUNT_EXCEEDS_SUBTOTAL", { discountPaise, subtotalPaise }, "discount");
-  }
+  validateDiscount(discountPaise, subtotalPaise);
   return totals;
 };
 
