@@ -4,18 +4,6 @@ import { runRead } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { attachDocuments } from "./documentDetails";
 
-export const ACTIVITY_KINDS = [
-  "correction",
-  "cancellation",
-  "void",
-  "refund",
-  "write_off",
-  "discount",
-  "below_list",
-  "unpaid_delivery",
-  "step_back",
-];
-
 const EARLIER_REVISION = `earlier.source_id = revision.source_id AND NOT earlier.is_void
   AND (revision.is_void OR earlier.created_at < revision.created_at)`;
 
@@ -75,7 +63,8 @@ const SELECT_ACTIVITY = `
  * Returns a page of the actions that an owner reviews, newest first: `{ id, kind, createdAt,
  * staffName, approverName, reason, amountPaise, previousAmountPaise, stage, document }`.
  * @param {{ month?: string, kind?: string, cursor?: object }} [input] `month` is any date in the
- *   month and defaults to today. `kind` is one of `ACTIVITY_KINDS`.
+ *   month and defaults to today. `kind` is correction, cancellation, void, refund, write_off,
+ *   discount, below_list, unpaid_delivery or step_back.
  */
 export const listActivity = (context, { month, kind, cursor } = {}) =>
   runRead(context, PERMISSIONS.manageBusiness, async (reader) => {

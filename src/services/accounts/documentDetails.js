@@ -1,3 +1,5 @@
+import { findChosenAccount } from "../transfers/transferAccounts";
+
 /**
  * One revision of any document, in the form that the register, journal and other lists show.
  * @typedef {object} DocumentDetail
@@ -5,7 +7,7 @@
  * @property {string} sourceType
  * @property {string} sourceId
  * @property {?string} kind Of a payment, transfer or drawer count.
- * @property {?string} method How a payment or an expense was paid.
+ * @property {?string} method How a payment or an expense was paid, or the account chosen for a transfer.
  * @property {number} amountPaise For a drawer count, counted minus expected.
  * @property {"current" | "corrected" | "voided"} status `changeReason`, `changedAt` and
  *   `changedByName` describe the revision that replaced one that is not current.
@@ -22,6 +24,7 @@ const SELECT_DETAILS = `
                   transfer.amount_paise, counted_paise - expected_paise) amount_paise,
          coalesce(expense.note, transfer.note, drawer_count.note, '') note,
          payment.is_advance, payment.payment_group_id, transfer.is_starting_balance,
+         transfer.from_account_id, transfer.to_account_id,
          drawer_count.expected_paise, drawer_count.counted_paise, category.name category_name,
          summary.order_id, coalesce(invoice.invoice_no, summary.invoice_no) invoice_no,
          customer.id customer_id, customer.name customer_name,
@@ -54,6 +57,11 @@ const SELECT_DETAILS = `
  */
 export const attachDocuments = async (reader, rows) => {
   const details = await reader.all(SELECT_DETAILS, [rows.map((row) => row.revisionId)]);
-  const detailsById = new Map(details.map((detail) => [detail.id, detail]));
+  const detailsById = new Map(
+    details.map((detail) => [
+      detail.id,
+      { ...detail, method: detail.method ?? findChosenAccount(detail) },
+    ]),
+  );
   return rows.map((row) => ({ ...row, document: detailsById.get(row.revisionId) }));
 };

@@ -32,6 +32,14 @@ const mergePaymentGroup = (entries) => {
   };
 };
 
+const addCashBalances = (rows, openingCashPaise) => {
+  let cashBalancePaise = openingCashPaise;
+  return rows.map((row) => {
+    if (row.status === "current") cashBalancePaise += row.cashPaise;
+    return { ...row, cashBalancePaise };
+  });
+};
+
 /** As `getRegister`, for a reader whose permission is already checked. */
 export const readRegister = async (reader, { businessDate, storeId }) => {
   const entries = await listMoneyEntries(reader, { businessDate, storeId });
@@ -49,7 +57,7 @@ export const readRegister = async (reader, { businessDate, storeId }) => {
   });
   return {
     businessDate,
-    rows,
+    rows: addCashBalances(rows, openingCashPaise),
     openingCashPaise,
     cashInPaise: sumBy(currentRows, (row) => Math.max(row.cashPaise, 0)),
     cashOutPaise: sumBy(currentRows, (row) => Math.max(-row.cashPaise, 0)),
@@ -63,7 +71,8 @@ export const readRegister = async (reader, { businessDate, storeId }) => {
 /**
  * Returns every movement of money in one store on one day, oldest first, with the day's totals.
  * A row is a `DocumentDetail` plus `cashPaise` and `bankPaise` (positive for money in),
- * `groupSize` and `invoiceNos`. Rows that are not current count in no total.
+ * the running `cashBalancePaise`, `groupSize` and `invoiceNos`. Rows that are not current count
+ * in no total.
  * @param {{ businessDate?: string, storeId?: string }} [input] Default to today and the active store.
  */
 export const getRegister = (context, { businessDate, storeId } = {}) =>

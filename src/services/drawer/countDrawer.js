@@ -17,7 +17,7 @@ export const COUNT_KINDS = ["open", "close"];
  */
 export const compareCount = (drawer, { kind, countedPaise }) => {
   const surplusPaise = countedPaise - drawer.cashPaise;
-  const isFirstOpening = kind === "open" && !drawer.lastCount && !drawer.hasStartingCash;
+  const isFirstOpening = kind === "open" && !drawer.lastCount && drawer.startingCashPaise === 0;
   return isFirstOpening && surplusPaise > 0
     ? { startingCashPaise: surplusPaise, differencePaise: 0 }
     : { startingCashPaise: 0, differencePaise: surplusPaise };

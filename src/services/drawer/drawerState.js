@@ -13,11 +13,12 @@ export const readDrawer = async (reader, storeId) => {
      WHERE store_id = ? ORDER BY sequence DESC LIMIT 1`,
     [storeId],
   );
+  const startingCash = await findStartingBalance(reader, { storeId, account: "cash" });
   return {
     storeId,
     storeName: store.name,
     cashPaise: await getAccountBalance(reader, { accountId: ACCOUNT_IDS.cash, storeId }),
-    hasStartingCash: (await findStartingBalance(reader, { storeId, account: "cash" })) !== null,
+    startingCashPaise: startingCash?.amountPaise ?? 0,
     lastCount,
     nextCountKind: lastCount?.kind === "open" ? "close" : "open",
   };
@@ -26,7 +27,7 @@ export const readDrawer = async (reader, storeId) => {
 /**
  * @param {{ storeId?: string }} [input] Defaults to the active store.
  * @returns {Promise<{ storeId: string, storeName: string, cashPaise: number,
- *   hasStartingCash: boolean, nextCountKind: "open" | "close",
+ *   startingCashPaise: number, nextCountKind: "open" | "close",
  *   lastCount: ?{ sequence: number, kind: string, countedAt: number } }>}
  */
 export const getDrawer = (context, { storeId } = {}) =>

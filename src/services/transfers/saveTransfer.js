@@ -9,15 +9,7 @@ import {
   validatePastDate,
   validatePositiveAmount,
 } from "../validation";
-
-/** Keys of `ACCOUNT_IDS` by transfer kind. The user chooses cash or bank for a missing side. */
-export const TRANSFER_ACCOUNTS = {
-  cash_to_bank: { from: "cash", to: "bank" },
-  bank_to_cash: { from: "bank", to: "cash" },
-  owner_deposit: { from: "ownerCapital" },
-  owner_withdrawal: { to: "drawings" },
-  gst_payment: { to: "taxPayable" },
-};
+import { TRANSFER_ACCOUNTS } from "./transferAccounts";
 
 /**
  * @typedef {object} TransferInput

@@ -1,0 +1,111 @@
+import { useNavigation } from "@react-navigation/native";
+import { useForm } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useCurrentDocument, useSaveDocument } from "../../hooks/accounts";
+import { useDrawer } from "../../hooks/drawer";
+import { useToday } from "../../hooks/format";
+import { useDiscardGuard, useFormSubmit } from "../../hooks/forms";
+import { useSuccessFeedback } from "../../hooks/successFeedback";
+import { formatPaiseForInput, parseRupees } from "../../utils/money";
+import {
+  Button,
+  FormAmountField,
+  FormDateField,
+  FormErrorBanner,
+  FormTextField,
+  QueryScreen,
+  Screen,
+} from "../shared";
+
+const LoadedForm = ({ sourceType, document, buildFieldValues, fieldsComponent: Fields }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const confirmSuccess = useSuccessFeedback();
+  const { sourceId, storeId, amountPaise, businessDate = today, note = "" } = document;
+  const isCorrection = Boolean(sourceId);
+  const saveDocument = useSaveDocument({ sourceType, sourceId });
+  const { data: drawer } = useDrawer(storeId);
+
+  const amount = isCorrection ? formatPaiseForInput(amountPaise) : "";
+  const form = useForm({
+    defaultValues: { amount, businessDate, note, reason: "", ...buildFieldValues(document) },
+  });
+  const { control, formState } = form;
+  const allowLeave = useDiscardGuard(formState.isDirty);
+
+  const saveValues = async (values) => {
+    await saveDocument({ ...values, storeId, amountPaise: parseRupees(values.amount) });
+    confirmSuccess(t(`accounts.${sourceType}.saved`));
+    allowLeave();
+    navigation.goBack();
+  };
+  const submitForm = useFormSubmit(form, saveValues, { amountPaise: "amount" });
+
+  return (
+    <Screen
+      title={t(`accounts.${sourceType}.${isCorrection ? "correct" : "add"}`)}
+      subtitle={drawer?.storeName}
+      leading="close"
+      footer={
+        <>
+          <FormErrorBanner control={control} />
+          <Button
+            icon="check"
+            label={t(`accounts.${sourceType}.save`)}
+            isBusy={formState.isSubmitSuccessful}
+            onPress={submitForm}
+          />
+        </>
+      }
+    >
+      <FormAmountField
+        control={control}
+        name="amount"
+        label={t("common.amount")}
+        autoFocus={!isCorrection}
+      />
+      <Fields control={control} document={document} />
+      <FormDateField
+        control={control}
+        name="businessDate"
+        label={t("common.date")}
+        maximumDate={today}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t("common.note")}
+        placeholder={t("common.optional")}
+      />
+      {isCorrection && (
+        <FormTextField
+          control={control}
+          name="reason"
+          label={t("accounts.form.reason")}
+          hint={t("accounts.form.reasonHint")}
+        />
+      )}
+    </Screen>
+  );
+};
+
+/**
+ * The screen that records an expense or a transfer, or corrects the one named by `params.sourceId`.
+ * `fieldsComponent` adds the fields of that document type and `buildFieldValues` their values.
+ */
+const CashDocumentForm = ({ params = {}, ...formProps }) => {
+  const { t } = useTranslation();
+  const { sourceType } = formProps;
+  const documentQuery = useCurrentDocument({ sourceType, sourceId: params.sourceId });
+
+  if (!params.sourceId) return <LoadedForm {...formProps} document={params} />;
+  return (
+    <QueryScreen query={documentQuery} title={t(`accounts.${sourceType}.correct`)} leading="close">
+      {(document) => <LoadedForm {...formProps} document={document} />}
+    </QueryScreen>
+  );
+};
+
+export default CashDocumentForm;

@@ -1,0 +1,13 @@
+import { countDrawer } from "../services/drawer/countDrawer";
+import { getDaySummary } from "../services/drawer/daySummary";
+import { getDrawer } from "../services/drawer/drawerState";
+import { setStartingBalance } from "../services/transfers/startingBalances";
+import { useServiceMutation, useServiceQuery } from "./services";
+
+export const useDrawer = (storeId) => useServiceQuery("drawer", getDrawer, { storeId });
+
+export const useDaySummary = (input) => useServiceQuery("daySummary", getDaySummary, input);
+
+export const useCountDrawer = () => useServiceMutation(countDrawer);
+
+export const useSetStartingBalance = () => useServiceMutation(setStartingBalance);
