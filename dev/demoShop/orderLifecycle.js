@@ -81,10 +81,12 @@ const packOrder = async (shop, job) => {
   shop.schedule(deliveryDate, () => deliverOrder(shop, job));
 };
 
-const cancelAndRefund = async ({ owner, orderId }) => {
+const cancelAndRefund = async (shop, job) => {
+  const { owner, orderId } = job;
   const input = { orderId, reason: "Customer changed their mind", explainsDrawerDifference: false };
-  const order = await cancelOrder(owner, input);
-  if (order.refundDuePaise > 0) await refundOrder(owner, { ...input, method: "cash" });
+  await payBalance(shop, job);
+  await cancelOrder(owner, input);
+  await refundOrder(owner, { ...input, method: "cash" });
 };
 
 /** Leaves most orders of the last days unfinished, so each stage has some, and some are overdue. */
@@ -117,6 +119,6 @@ export const takeOrder = async (shop, store, orderIndex) => {
   const tagCodes = input.lines.flatMap((line) => line.tagCodes);
   const { balancePaise } = order;
   const job = { owner, counter, incident, orderId, dueDate, tagCodes, balancePaise };
-  if (incident === "cancellation") await cancelAndRefund(job);
+  if (incident === "cancellation") await cancelAndRefund(shop, job);
   else scheduleWorkshop(shop, job, orderIndex);
 };
