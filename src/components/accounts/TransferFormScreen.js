@@ -1,7 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { findChosenAccount, TRANSFER_ACCOUNTS } from "../../services/transfers/transferAccounts";
+import { findChosenAccount, TRANSFER_ACCOUNTS } from "../../services/transfers/saveTransfer";
 import { FormChoiceChips } from "../shared";
 import CashDocumentForm from "./CashDocumentForm";
 import MoneyAccountField from "./MoneyAccountField";

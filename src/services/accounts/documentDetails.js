@@ -1,4 +1,4 @@
-import { findChosenAccount } from "../transfers/transferAccounts";
+import { findChosenAccount } from "../transfers/saveTransfer";
 
 /**
  * One revision of any document, in the form that the register, journal and other lists show.
