@@ -15,7 +15,7 @@ const createPhoneProject = (platform, directories) => ({
   setupFilesAfterEnv: ["<rootDir>/test/support/setUpPhoneTests.js"],
   // These packages are published as JSX, Flow or ES modules.
   transformIgnorePatterns: [
-    "/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list)",
+    "/node_modules/(?!@?react-native|@?expo|@react-navigation|standard-navigation|@shopify/flash-list|uuid)",
     "/node_modules/@react-native/babel-preset/",
   ],
 });

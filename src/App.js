@@ -9,6 +9,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import BusinessDataProvider from "./components/app/BusinessDataProvider";
 import ErrorBoundary from "./components/app/ErrorBoundary";
 import { ToastProvider } from "./components/shared";
+import SyncProvider from "./components/sync/SyncProvider";
 import { AdaptersContext } from "./context/AdaptersContext";
 import { useInitialI18n } from "./hooks/language";
 import RootNavigator from "./navigation/RootNavigator";
@@ -32,9 +33,11 @@ const App = ({ adapters, openData = openBusinessData }) => {
             <PaperProvider theme={paperTheme} settings={paperSettings}>
               <ToastProvider>
                 <BusinessDataProvider openData={openData}>
-                  <ErrorBoundary>
-                    <RootNavigator />
-                  </ErrorBoundary>
+                  <SyncProvider>
+                    <ErrorBoundary>
+                      <RootNavigator />
+                    </ErrorBoundary>
+                  </SyncProvider>
                 </BusinessDataProvider>
               </ToastProvider>
             </PaperProvider>

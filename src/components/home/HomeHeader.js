@@ -8,6 +8,7 @@ import { useToday } from "../../hooks/services";
 import { useStoreSwitcher } from "../../hooks/session";
 import { spacing, TOUCH_TARGET } from "../../styles/theme";
 import { Icon, IconButton, OptionSheet, Row, Text, Touchable } from "../shared";
+import SyncPill from "../sync/SyncPill";
 
 const HomeHeader = () => {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ const HomeHeader = () => {
       ) : (
         <View style={styles.titles}>{titles}</View>
       )}
+      <SyncPill />
       <IconButton icon="lock-outline" label={t("auth.lock")} onPress={lock} />
       <OptionSheet
         isVisible={isSwitcherOpen}

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useSession } from "../../context/SessionContext";
-import { useBusiness } from "../../hooks/business";
 import { usePermission } from "../../hooks/services";
+import { useSignInData } from "../../hooks/session";
 import { PERMISSIONS } from "../../services/permissions";
 import StaffAvatar from "../auth/StaffAvatar";
 import { ListCard, ListRow, Screen } from "../shared";
@@ -11,7 +11,7 @@ const MoreScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const staff = useSession((session) => session.staff);
   const lock = useSession((session) => session.lock);
-  const { data: business } = useBusiness();
+  const { business } = useSignInData().data;
   const canPrint = usePermission(PERMISSIONS.serveCustomers);
   const canOpenSettings = usePermission(PERMISSIONS.manageBusiness);
 

@@ -1,0 +1,22 @@
+import { Button, Screen, SectionTitle } from "../../src/components/shared";
+import { requestReset } from "../devData";
+import DriveSection from "../standIns/drive/PanelSection";
+import PrintingSection from "../standIns/printing/PanelSection";
+import TestLoginList from "./TestLoginList";
+
+const DevPanel = ({ adapters }) => (
+  <Screen isTab leading="none" title="Dev panel" subtitle="Not part of the released app">
+    <TestLoginList />
+    <PrintingSection adapters={adapters} />
+    <DriveSection adapters={adapters} />
+    <SectionTitle title="Data" />
+    <Button
+      variant="danger"
+      size="small"
+      label="Delete all data"
+      onPress={() => requestReset(adapters)}
+    />
+  </Screen>
+);
+
+export default DevPanel;

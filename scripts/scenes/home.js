@@ -1,0 +1,17 @@
+export const scenes = [
+  {
+    name: "owner",
+    run: async ({ capture, tap, t }) => {
+      await capture();
+      await tap(t("home.switchStoreFrom", { storeName: "MG Road" }));
+      await capture("store-switcher");
+      await tap(t("common.dismiss"));
+      await tap(t("more.title"));
+      await capture("more");
+      await tap(t("about.title"));
+      await capture("about");
+    },
+  },
+  { name: "counter", role: "counter", run: ({ capture }) => capture() },
+  { name: "workshop", role: "workshop", run: ({ capture }) => capture() },
+];
