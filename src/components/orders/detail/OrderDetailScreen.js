@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useOrderDetail } from "../../../hooks/orders";
-import { QueryState, Screen } from "../../shared";
+import { QueryScreen } from "../../shared";
 import OrderDetail from "./OrderDetail";
 
 const OrderDetailScreen = ({ route }) => {
@@ -9,11 +9,10 @@ const OrderDetailScreen = ({ route }) => {
   const { orderId, tagCode } = route.params;
   const query = useOrderDetail(orderId);
 
-  if (query.isSuccess) return <OrderDetail order={query.data} scannedTagCode={tagCode} />;
   return (
-    <Screen title={t("orders.detail.title")}>
-      <QueryState query={query} />
-    </Screen>
+    <QueryScreen query={query} title={t("orders.detail.title")}>
+      {(order) => <OrderDetail order={order} scannedTagCode={tagCode} />}
+    </QueryScreen>
   );
 };
 

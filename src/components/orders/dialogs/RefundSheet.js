@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormSubmit } from "../../../hooks/forms";
 import { useRefundOrder } from "../../../hooks/payments";
+import { useSuccessFeedback } from "../../../hooks/successFeedback";
 import { formatPaiseForInput, parseRupees } from "../../../utils/money";
 import {
   Button,
@@ -12,13 +13,12 @@ import {
   FormTextField,
   PaymentMethodPicker,
   Sheet,
-  useToast,
 } from "../../shared";
 
 /** A cancellation passes its own `refundDuePaise`, because `order` has not been read again yet. */
 const RefundSheet = ({ order, refundDuePaise = order.refundDuePaise, reason = "", onClose }) => {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const confirmSuccess = useSuccessFeedback();
   const { mutateAsync: refundOrder } = useRefundOrder();
   const { method } = order.payments.findLast((payment) => payment.kind === "payment");
   const form = useForm({
@@ -28,7 +28,7 @@ const RefundSheet = ({ order, refundDuePaise = order.refundDuePaise, reason = ""
   const saveRefund = async ({ amount, ...values }) => {
     const amountPaise = parseRupees(amount);
     await refundOrder({ ...values, orderId: order.orderId, amountPaise });
-    showToast(t("orders.refund.saved", { amountPaise }));
+    confirmSuccess(t("orders.refund.saved", { amountPaise }));
     onClose();
   };
   const submit = useFormSubmit(form, saveRefund, { amountPaise: "amount" });
