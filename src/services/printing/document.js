@@ -40,6 +40,14 @@ export const renderLetterhead = ({ businessName, businessLines = [], title, titl
     </div>
   </header>`;
 
+/** Renders the addressee of a document: a small label, the name and its lines of text. */
+export const renderParty = ({ label, name, lines }) =>
+  html`<div class="party">
+    <p class="label">${label}</p>
+    <p class="party-name strong">${name}</p>
+    ${renderDetailLines(lines)}
+  </div>`;
+
 /** Renders a row of summary cards from `{ label, value }` items. */
 export const renderFigures = (figures) =>
   html`<section class="figures">
@@ -52,7 +60,8 @@ export const renderFigures = (figures) =>
     )}
   </section>`;
 
-const getCellClass = ({ isNumeric, isUnbroken }) => {
+const getCellClass = ({ isNumeric, isUnbroken, isWide }) => {
+  if (isWide) return "wide";
   if (isNumeric) return "number";
   return isUnbroken && "nowrap";
 };
@@ -65,7 +74,7 @@ const renderRow = (columns, { cells, emphasis }) =>
 /**
  * Renders a table whose header repeats on every page and whose rows never split across pages.
  * @param {object} table
- * @param {{ label: string, isNumeric?: boolean, isUnbroken?: boolean }[]} table.columns
+ * @param {object[]} table.columns A `label`, and at most one of `isNumeric`, `isUnbroken`, `isWide`.
  * @param {{ cells: Array, emphasis?: "strong" | "total" }[]} table.rows A cell is text or `html`.
  */
 export const renderTable = ({ columns, rows }) =>

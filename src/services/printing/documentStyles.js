@@ -97,6 +97,19 @@ export const buildDocumentStyles = ({ widthPt, heightPt, marginPt, fontSizePt })
   .secondary {
     color: ${colors.textSecondary};
   }
+  .label {
+    color: ${colors.textSecondary};
+    font-size: 0.82rem;
+    font-weight: 600;
+    letter-spacing: 0.06em;
+    text-transform: uppercase;
+  }
+  .party-name {
+    font-size: 1.25rem;
+  }
+  .wide {
+    width: 45%;
+  }
   .note {
     margin-top: 1rem;
     color: ${colors.textSecondary};

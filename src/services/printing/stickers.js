@@ -1,0 +1,71 @@
+import { createLocale } from "../../locales/documentText";
+import { formatTagCode } from "../../utils/tagCodes";
+import { getCustomerRow } from "../customers/customerRows";
+import { formatPreferences } from "../customers/preferences";
+import { runRead } from "../database/runService";
+import { describeItem } from "../invoices/invoiceLines";
+import { getOrderSummary, requireNotCancelled } from "../orders/orderSummaries";
+import { PERMISSIONS } from "../permissions";
+import { RuleError } from "../RuleError";
+
+/**
+ * @typedef {object} Sticker
+ * @property {string} tagCode
+ * @property {string} tagText The code as people read it.
+ * @property {{ text: string, value?: string }[]} rows Up to four; the first names the customer.
+ */
+
+const listGarments = (reader, order) =>
+  reader.all(
+    `SELECT garment.tag_code, line.garment_name, line.service_name,
+            line.piece_count / json_array_length(line.tag_codes) piece_count
+     FROM garments garment
+     JOIN order_lines line ON line.revision_id = $revisionId AND line.line_index = garment.line_index
+     WHERE garment.order_id = $orderId ORDER BY garment.line_index, garment.piece_index`,
+    order,
+  );
+
+const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
+
+/**
+ * Returns the stickers of an order's garments, or only that of `tagCode`.
+ * @param {{ orderId: string, tagCode?: string }} input
+ * @returns {Promise<{ title: string, stickers: Sticker[] }>}
+ */
+export const getStickers = (context, { orderId, tagCode }) =>
+  runRead(context, PERMISSIONS.serveCustomers, async (reader) => {
+    const order = await getOrderSummary(reader, orderId);
+    requireNotCancelled(order);
+    const customer = await getCustomerRow(reader, order.customerId);
+    const garments = await listGarments(reader, order);
+    // A label has no room for the year, which dates in the locale's own year leave out.
+    const { t, formatShortDate } = createLocale(order.dueDate);
+    const date = formatShortDate(order.dueDate);
+    const orderRow = { text: order.invoiceNo, value: t("documents:due", { date }) };
+    const instructions = joinParts(
+      order.isExpress && t("common.express").toUpperCase(),
+      formatPreferences(t, customer),
+    );
+
+    const buildSticker = (garment, index) => {
+      const position = { position: index + 1, tagCount: garments.length };
+      const count = garment.pieceCount;
+      const rows = [
+        { text: customer.name, value: t("documents:sticker.position", position) },
+        { text: joinParts(describeItem(garment), count > 1 && t("common.pieceCount", { count })) },
+        orderRow,
+        { text: instructions },
+      ];
+      return {
+        tagCode: garment.tagCode,
+        tagText: formatTagCode(garment.tagCode),
+        rows: rows.filter((row) => row.text),
+      };
+    };
+
+    const stickers = garments
+      .map(buildSticker)
+      .filter((sticker) => !tagCode || sticker.tagCode === tagCode);
+    if (stickers.length === 0) throw new RuleError("TAG_NOT_FOUND");
+    return { title: t("documents:sticker.title", { invoiceNo: order.invoiceNo }), stickers };
+  });
