@@ -33,6 +33,8 @@ export const sharing = {
     await Share.share({ message: text });
   },
 
+  dialPhone: (phone) => openURL(`tel:+${COUNTRY_CODE}${phone}`),
+
   composeWhatsApp: ({ phone, text }) =>
     checkOpened(
       openURL(`whatsapp://send?phone=${COUNTRY_CODE}${phone}&text=${encodeURIComponent(text)}`),

@@ -1,7 +1,7 @@
 /**
  * The `pdf` and `sharing` adapters. Whatever leaves the app is appended to `sharing.outbox` as
  * `{ channel, phone?, email?, subject?, text?, mimeType?, file? }`, where `channel` is "shareSheet",
- * "whatsApp", "sms" or "email", and `file` is `{ fileName }` with `html`, `content` or `sourceUri`.
+ * "phone", "whatsApp", "sms" or "email". `file` has `fileName`, and `html`, `content` or `sourceUri`.
  */
 export const createFakeSharing = ({ onShare } = {}) => {
   const filesByUri = new Map();
@@ -29,6 +29,7 @@ export const createFakeSharing = ({ onShare } = {}) => {
       copyFile: (sourceUri, fileName) => storeFile({ fileName, sourceUri }),
       shareFile: (file) => recordItem("shareSheet", file),
       shareText: (text) => recordItem("shareSheet", { text }),
+      dialPhone: (phone) => recordItem("phone", { phone }),
       composeWhatsApp: (message) => recordItem("whatsApp", message),
       composeSms: (message) => recordItem("sms", message),
       composeEmail: (message) => recordItem("email", message),

@@ -1,3 +1,9 @@
+import { createFakePrinter } from "./fakePrinter";
+import { createFakeRasterizer } from "./fakeRasterizer";
 import { createFakeSharing } from "./fakeSharing";
 
-export const createPrintingFakes = () => createFakeSharing();
+export const createPrintingFakes = ({ storage }) => ({
+  printer: createFakePrinter({ storage }),
+  rasterizer: createFakeRasterizer(),
+  ...createFakeSharing(),
+});
