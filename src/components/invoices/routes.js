@@ -1,1 +1,10 @@
-export const invoicesRoutes = [];
+import { PERMISSIONS } from "../../services/permissions";
+import InvoicePreviewScreen from "./InvoicePreviewScreen";
+
+export const invoicesRoutes = [
+  {
+    name: "InvoicePreview",
+    component: InvoicePreviewScreen,
+    permission: PERMISSIONS.serveCustomers,
+  },
+];
