@@ -5,6 +5,7 @@ import { useDraftTotals, useEditor, useEditorActions } from "../../context/Order
 import { useFormSubmit } from "../../hooks/forms";
 import { validatePayment } from "../../services/payments/paymentRows";
 import { formatPaiseForInput, parseRupees, roundToRupee } from "../../utils/money";
+import UpiQrCard from "../payments/UpiQrCard";
 import {
   Button,
   ButtonRow,
@@ -84,6 +85,9 @@ const AdvanceSheet = ({ onClose }) => {
           name="isRounded"
           label={t("newOrder.advance.round", { roundedPaise: roundToRupee(totalPaise) })}
         />
+      )}
+      {method === "upi" && amountPaise > 0 && amountPaise <= totalPaise && (
+        <UpiQrCard amountPaise={amountPaise} />
       )}
     </Sheet>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { createEditorStore, OrderEditorContext } from "../../context/OrderEditorContext";
 import { useCorrectionSetup } from "../../hooks/orderEditor";
-import { QueryState, Screen } from "../shared";
+import { QueryScreen } from "../shared";
 import CorrectionFooter from "./CorrectionFooter";
 import OrderEditor from "./OrderEditor";
 
@@ -26,11 +26,10 @@ const CorrectInvoiceScreen = ({ route }) => {
   const { t } = useTranslation();
   const setupQuery = useCorrectionSetup(route.params.orderId);
 
-  if (setupQuery.data) return <CorrectionEditor {...setupQuery.data} />;
   return (
-    <Screen title={t("newOrder.correction.title")} leading="close">
-      <QueryState query={setupQuery} />
-    </Screen>
+    <QueryScreen query={setupQuery} title={t("newOrder.correction.title")} leading="close">
+      {(setup) => <CorrectionEditor {...setup} />}
+    </QueryScreen>
   );
 };
 

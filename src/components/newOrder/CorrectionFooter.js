@@ -2,14 +2,14 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAdapters } from "../../context/AdaptersContext";
 import { useDraftTotals, useEditor, useEditorStore } from "../../context/OrderEditorContext";
 import { useDiscardGuard } from "../../hooks/forms";
 import { useCorrectInvoice } from "../../hooks/orderEditor";
 import { useToday } from "../../hooks/services";
-import { buildInvoiceInput } from "../../services/drafts/orderDraft";
+import { useSuccessFeedback } from "../../hooks/successFeedback";
+import { convertToInvoiceInput } from "../../services/drafts/orderDraft";
 import { keepsInvoiceNumber } from "../../services/orders/invoiceRules";
-import { AmountRow, Card, ChipRow, ReasonDialog, useToast } from "../shared";
+import { AmountRow, Card, ChipRow, ReasonDialog } from "../shared";
 import { DiscountChip } from "./TermChips";
 import TotalBar from "./TotalBar";
 
@@ -18,8 +18,7 @@ const REASON_KEYS = ["quantity", "price", "garment", "discount", "customer"];
 const CorrectionFooter = ({ order }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { haptics } = useAdapters();
-  const { showToast } = useToast();
+  const confirmSuccess = useSuccessFeedback();
   const today = useToday();
   const editorStore = useEditorStore();
   const correctInvoice = useCorrectInvoice();
@@ -31,9 +30,8 @@ const CorrectionFooter = ({ order }) => {
   const { orderId, invoiceNo, paidPaise } = order;
 
   const saveCorrection = async (reason) => {
-    await correctInvoice.mutateAsync({ ...buildInvoiceInput(draft), orderId, reason });
-    haptics.notifySuccess();
-    showToast(t("newOrder.correction.saved"));
+    await correctInvoice.mutateAsync({ ...convertToInvoiceInput(draft), orderId, reason });
+    confirmSuccess(t("newOrder.correction.saved"));
     allowLeave();
     navigation.goBack();
   };

@@ -39,10 +39,7 @@ const CustomerCard = () => {
           </Text>
         </View>
         {customer?.owedPaise > 0 ? (
-          <Badge
-            tone="coral"
-            label={t("newOrder.customer.owes", { owedPaise: customer.owedPaise })}
-          />
+          <Badge tone="coral" label={t("customers.owes", { owedPaise: customer.owedPaise })} />
         ) : (
           <Icon name="chevron-down" tone="muted" />
         )}

@@ -5,9 +5,9 @@ import { StyleSheet } from "react-native";
 import { useEditorActions } from "../../context/OrderEditorContext";
 import { useCustomers } from "../../hooks/customers";
 import { spacing } from "../../styles/theme";
-import { formatPhoneNumber } from "../../utils/phoneNumbers";
 import { normalizeLine } from "../../utils/text";
-import { Avatar, Badge, ListRow, PagedList, SearchField, Sheet, Text } from "../shared";
+import CustomerRow from "../customers/CustomerRow";
+import { ListRow, PagedList, SearchField, Sheet, Text } from "../shared";
 import NewCustomerSheet from "./NewCustomerSheet";
 
 const CustomerSearch = ({ onSelect, onAdd }) => {
@@ -15,18 +15,6 @@ const CustomerSearch = ({ onSelect, onAdd }) => {
   const [searchText, setSearchText] = useState("");
   const customersQuery = useCustomers({ searchText });
   const typedText = normalizeLine(searchText);
-
-  const renderCustomer = ({ item: { id, name, phone, owedPaise } }) => (
-    <ListRow
-      left={<Avatar name={name} />}
-      title={name}
-      subtitle={formatPhoneNumber(phone)}
-      right={
-        owedPaise > 0 && <Badge tone="coral" label={t("newOrder.customer.owes", { owedPaise })} />
-      }
-      onPress={() => onSelect(id)}
-    />
-  );
 
   return (
     <>
@@ -48,8 +36,8 @@ const CustomerSearch = ({ onSelect, onAdd }) => {
       />
       <PagedList
         query={customersQuery}
-        renderItem={renderCustomer}
-        gap={0}
+        renderItem={({ item }) => <CustomerRow customer={item} onPress={() => onSelect(item.id)} />}
+        gap={spacing.sm}
         contentContainerStyle={styles.list}
         empty={
           <Text variant="small" tone="secondary" align="center" style={styles.empty}>
@@ -89,8 +77,8 @@ const CustomerSheet = ({ onClose }) => {
 
 const styles = StyleSheet.create({
   search: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
-  addRow: { gap: 14, paddingHorizontal: 18 },
-  list: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  addRow: { gap: 14, paddingHorizontal: spacing.xxxl },
+  list: { padding: spacing.lg, paddingTop: spacing.xs },
   empty: { padding: spacing.xxl },
 });
 

@@ -3,16 +3,18 @@ import { useTranslation } from "react-i18next";
 
 import { useCreateCustomer, useCustomerByPhone } from "../../hooks/customers";
 import { useFormSubmit } from "../../hooks/forms";
-import { parseCustomerSearch } from "../../services/customers/customerSearch";
+import { convertSearchToCustomer } from "../../services/customers/customerSearch";
 import { MAX_NAME_LENGTH } from "../../services/validation";
+import PreferenceFields from "../customers/PreferenceFields";
 import { Banner, Button, FormErrorBanner, FormTextField, Sheet } from "../shared";
+
+const EMPTY_VALUES = { name: "", phone: "", starch: "", packing: "", fragrance: "" };
 
 /** Adds a customer without leaving the order. `initialText` is the search that found nobody. */
 const NewCustomerSheet = ({ initialText, onSelect, onClose }) => {
   const { t } = useTranslation();
   const createCustomer = useCreateCustomer();
-  const isPhone = parseCustomerSearch(initialText).phoneDigits !== null;
-  const defaultValues = { name: isPhone ? "" : initialText, phone: isPhone ? initialText : "" };
+  const defaultValues = { ...EMPTY_VALUES, ...convertSearchToCustomer(initialText) };
   const form = useForm({ defaultValues });
   const { control } = form;
   const existingCustomer = useCustomerByPhone(useWatch({ control, name: "phone" })).data;
@@ -64,6 +66,7 @@ const NewCustomerSheet = ({ initialText, onSelect, onClose }) => {
           onAction={() => onSelect(existingCustomer.id)}
         />
       )}
+      <PreferenceFields control={control} />
     </Sheet>
   );
 };

@@ -7,7 +7,7 @@ import { useEditor, useEditorActions, useEditorStore } from "../../context/Order
 import { useDiscardGuard } from "../../hooks/forms";
 import { useCreateOrder } from "../../hooks/orderEditor";
 import { useToday } from "../../hooks/services";
-import { buildOrderInput, isDraftEmpty } from "../../services/drafts/orderDraft";
+import { convertToOrderInput, isDraftEmpty } from "../../services/drafts/orderDraft";
 import { ChipRow, ErrorBanner } from "../shared";
 import CustomerSheet from "./CustomerSheet";
 import LeaveOrderSheet from "./LeaveOrderSheet";
@@ -35,7 +35,7 @@ const NewOrderFooter = () => {
     // An edit made during the save would be stored as a draft again after the order has cleared it.
     editorStore.setState({ isSubmitted: true });
     try {
-      const { orderId } = await createOrder.mutateAsync(buildOrderInput(draft, terms, today));
+      const { orderId } = await createOrder.mutateAsync(convertToOrderInput(draft, terms, today));
       haptics.notifySuccess();
       allowLeave();
       navigation.replace("InvoicePreview", { orderId, isNew: true });

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { createEditorStore, OrderEditorContext } from "../../context/OrderEditorContext";
 import { useDraftAutosave, useNewOrderSetup } from "../../hooks/orderEditor";
 import { EMPTY_DRAFT } from "../../services/drafts/orderDraft";
-import { QueryState, Screen, useToast } from "../shared";
+import { QueryScreen, useToast } from "../shared";
 import NewOrderFooter from "./NewOrderFooter";
 import NewOrderStart from "./NewOrderStart";
 import OrderEditor from "./OrderEditor";
@@ -37,11 +37,10 @@ const NewOrderScreen = ({ route }) => {
   const { t } = useTranslation();
   const setupQuery = useNewOrderSetup();
 
-  if (setupQuery.data) return <NewOrderEditor {...setupQuery.data} request={route.params} />;
   return (
-    <Screen title={t("newOrder.title")} leading="close">
-      <QueryState query={setupQuery} />
-    </Screen>
+    <QueryScreen query={setupQuery} title={t("newOrder.title")} leading="close">
+      {(setup) => <NewOrderEditor {...setup} request={route.params} />}
+    </QueryScreen>
   );
 };
 

@@ -2,13 +2,13 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import { PIN_LENGTH } from "../../services/staff/pins";
 import { colors, radii, shadows, spacing, TOUCH_TARGET } from "../../styles/theme";
 import Icon from "./Icon";
 import Row from "./Row";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
-const PIN_LENGTH = 4;
 const DIGIT_ROWS = ["123", "456", "789"];
 const COMPACT_WINDOW_HEIGHT = 740;
 

@@ -57,7 +57,7 @@ export const toggleExpress = (draft, terms, today) => {
 };
 
 /** Returns the part of a draft that `createOrder` and `correctInvoice` both take. */
-export const buildInvoiceInput = ({
+export const convertToInvoiceInput = ({
   customerId,
   lines,
   isExpress,
@@ -72,8 +72,8 @@ export const buildInvoiceInput = ({
 });
 
 /** Returns the input of `createOrder`. */
-export const buildOrderInput = (draft, terms, today) => ({
-  ...buildInvoiceInput(draft),
+export const convertToOrderInput = (draft, terms, today) => ({
+  ...convertToInvoiceInput(draft),
   dueDate: getDraftDueDate(draft, terms, today),
   advance: draft.advance,
   photos: draft.photos,

@@ -1,0 +1,24 @@
+// Steps on the New order screen, for the driver of appDriver.js.
+
+const PHONE_NUMBER = /\d{5} \d{5}/;
+
+/** From Home, opens New order for the first customer and taps each of `garmentNames`. */
+export const startOrder = async ({ t, tap }, garmentNames) => {
+  await tap(t("newOrder.title"));
+  await tap(PHONE_NUMBER);
+  for (const name of garmentNames) await tap(name);
+};
+
+/** Closes New order without leaving a draft for the next scene. */
+export const discardOrder = async ({ t, tap, waitForText }) => {
+  await tap(t("common.close"));
+  await tap(t("newOrder.leave.discard"));
+  await tap(t("newOrder.title"));
+  await waitForText(t("newOrder.customer.add"));
+};
+
+/** With the damage camera open, takes a photo and types its note. */
+export const takePhoto = async ({ t, tap, fill }, note) => {
+  await tap(t("photos.capture"));
+  await fill(t("common.note"), note);
+};
