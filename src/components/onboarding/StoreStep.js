@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { useFormSubmit } from "../../hooks/forms";
-import { STORE_CODE_LENGTH, validateStore } from "../../services/stores/storeFields";
-import { FormAmountField, FormTextField } from "../shared";
+import { validateStore } from "../../services/stores/storeFields";
+import { FormAmountField } from "../shared";
 import SetupStep from "./SetupStep";
+import StoreFields from "./StoreFields";
 
 const StoreStep = ({ form, gstin, suggestedCode, firstInvoiceNo, onNext, onBack }) => {
   const { t } = useTranslation();
@@ -15,38 +16,11 @@ const StoreStep = ({ form, gstin, suggestedCode, firstInvoiceNo, onNext, onBack 
 
   return (
     <SetupStep name="store" onAction={submit} onBack={onBack}>
-      <FormTextField
+      <StoreFields
         control={control}
-        name="name"
-        label={t("onboarding.store.name")}
-        placeholder={t("onboarding.store.nameExample")}
-        isRequired
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={control}
-        name="code"
-        label={t("onboarding.store.code")}
-        placeholder={suggestedCode}
-        hint={t("onboarding.store.invoicePreview", { invoiceNo: firstInvoiceNo })}
-        maxLength={STORE_CODE_LENGTH}
-        autoCapitalize="characters"
-        autoCorrect={false}
-      />
-      <FormTextField
-        control={control}
-        name="address"
-        label={t("onboarding.store.address")}
-        placeholder={gstin ? undefined : t("common.optional")}
-        multiline
-        autoCapitalize="words"
-      />
-      <FormTextField
-        control={control}
-        name="phone"
-        label={t("common.phone")}
-        placeholder={t("common.optional")}
-        inputMode="tel"
+        gstin={gstin}
+        suggestedCode={suggestedCode}
+        codeHint={t("onboarding.store.invoicePreview", { invoiceNo: firstInvoiceNo })}
       />
       <FormAmountField
         control={control}

@@ -14,7 +14,7 @@ const TaxFields = ({ form }) => {
   const { t } = useTranslation();
   const { control } = form;
   const [gstin, taxRate] = useWatch({ control, name: ["gstin", "taxRate"] });
-  const [isRateEdited, setIsRateEdited] = useState(false);
+  const [isRateEdited, setIsRateEdited] = useState(taxRate !== "0");
   const isTaxUnregistered = normalizeGstin(gstin) === "" && parsePercent(taxRate).value > 0;
 
   const suggestRate = ({ target }) => {
