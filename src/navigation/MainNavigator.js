@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
+import PrintingProvider from "../components/printing/PrintingProvider";
 import { useSession } from "../context/SessionContext";
 import { getPermittedRoutes } from "./routes";
 import StackNavigator from "./StackNavigator";
@@ -25,7 +26,12 @@ const TabNavigator = () => (
 
 const MainNavigator = () => {
   const stackRoutes = usePermittedRoutes().filter((route) => !route.tab);
-  return <StackNavigator routes={[{ name: "Tabs", component: TabNavigator }, ...stackRoutes]} />;
+  return (
+    <StackNavigator
+      routes={[{ name: "Tabs", component: TabNavigator }, ...stackRoutes]}
+      layout={({ children }) => <PrintingProvider>{children}</PrintingProvider>}
+    />
+  );
 };
 
 export default MainNavigator;

@@ -8,10 +8,10 @@ import { navigationTheme } from "../styles/libraryThemes";
 const Stack = createNativeStackNavigator();
 
 /** A navigation root that starts at the first of `routes` and hosts its screens' sheets. */
-const StackNavigator = ({ routes }) => (
+const StackNavigator = ({ routes, layout }) => (
   <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
     <Portal.Host>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator layout={layout} screenOptions={{ headerShown: false }}>
         {routes.map(({ name, component, options }) => (
           <Stack.Screen key={name} name={name} component={component} options={options} />
         ))}
