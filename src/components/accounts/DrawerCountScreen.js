@@ -6,10 +6,12 @@ import { useTranslation } from "react-i18next";
 import { useCountDrawer, useDrawer } from "../../hooks/drawer";
 import { useDiscardGuard, useFormSubmit } from "../../hooks/forms";
 import { useSuccessFeedback } from "../../hooks/successFeedback";
+import { useBriefSync } from "../../hooks/sync";
 import { BANKNOTE_VALUES_PAISE, parseCountedCash } from "../../services/drawer/banknotes";
 import { compareCount, COUNT_KINDS } from "../../services/drawer/countDrawer";
 import { parseRupees } from "../../utils/money";
 import {
+  Banner,
   Button,
   ConfirmDialog,
   FormAmountField,
@@ -35,6 +37,7 @@ const DrawerCountForm = ({ drawer }) => {
   const navigation = useNavigation();
   const confirmSuccess = useSuccessFeedback();
   const counting = useCountDrawer();
+  const isSyncing = useBriefSync();
   const [kind, setKind] = useState(drawer.nextCountKind);
   const [isByBanknote, setIsByBanknote] = useState(false);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -85,10 +88,11 @@ const DrawerCountForm = ({ drawer }) => {
       footer={
         <>
           <FormErrorBanner control={control} />
+          {isSyncing && <Banner icon="sync" message={t("accounts.drawer.syncing")} />}
           <Button
             icon="check"
             label={actionLabel}
-            isBusy={counting.isPending || counting.isSuccess}
+            isBusy={isSyncing || counting.isPending || counting.isSuccess}
             onPress={submitForm}
           />
         </>

@@ -6,9 +6,9 @@ import { useToday } from "../../hooks/format";
 import { createPeriod, CUSTOM_PERIOD_NAME } from "../../hooks/period";
 import { formatPaise } from "../../utils/money";
 import { PERIOD_NAMES } from "../../utils/periods";
+import StoreFilterChip from "../reports/StoreFilterChip";
 import { AmountRow, Card, ChipRow, PeriodChip, Screen, SelectChip } from "../shared";
 import JournalList from "./JournalList";
-import StoreFilterChip from "./StoreFilterChip";
 
 /** Returns the named period that has these dates, or a custom one. */
 const findPeriod = ({ fromDate = null, toDate = null }, today) =>

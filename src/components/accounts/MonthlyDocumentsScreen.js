@@ -6,13 +6,13 @@ import { useMonthlyDocuments } from "../../hooks/accounts";
 import { useFormat, useToday } from "../../hooks/format";
 import { spacing } from "../../styles/theme";
 import { formatPaiseCompact } from "../../utils/money";
+import StoreFilterChip from "../reports/StoreFilterChip";
 import { AmountRow, Button, Card, EmptyState, ProgressBar, Screen } from "../shared";
 import CardList from "./CardList";
 import { MonthStepper } from "./DateSteppers";
 import { describeDocument, EXPENSE_APPEARANCE, TRANSFER_APPEARANCE } from "./describeDocument";
 import DocumentSheet, { FORM_ROUTE_NAMES } from "./DocumentSheet";
 import MoneyRow from "./MoneyRow";
-import StoreFilterChip from "./StoreFilterChip";
 
 const ExpenseTotals = ({ groups, totalPaise }) => {
   const { t } = useTranslation();

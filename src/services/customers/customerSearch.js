@@ -6,8 +6,11 @@ import { MAX_NAME_LENGTH } from "../validation";
 export const CUSTOMER_MATCHES_SEARCH =
   "(customer.name LIKE $namePattern ESCAPE '\\' OR instr(customer.phone, $phoneDigits))";
 
+/** A country code, a trunk zero before the start of a mobile number, or a separator. */
+const PHONE_DECORATION = /^\+91|^0(?=[6-9]\d{4})|[ ()-]/g;
+
 const extractPhoneDigits = (text) => {
-  const digits = convertToAsciiDigits(text).replace(/^\+91|[ ()-]/g, "");
+  const digits = convertToAsciiDigits(text).replace(PHONE_DECORATION, "");
   return normalizePhoneNumber(text) ?? (/^\d+$/.test(digits) ? digits : null);
 };
 

@@ -18,12 +18,17 @@ import { getCustomerRow } from "./customerRows";
  * @property {number} balancePaise The running balance after this row.
  */
 
+/** A corrected invoice keeps the position that it first had on its date. */
+const FIRST_POSTED_AT = `(SELECT min(created_at) FROM journal_entries INDEXED BY entries_by_source
+  WHERE source_id = entry.source_id AND business_date = entry.business_date)`;
+
 // An invoice and a reversal without a credit note fall into one group and cancel out, so a
 // correction within the month shows only its result.
 const listCharges = async (reader, customerId) => {
   const rows = await reader.all(
     `SELECT min(entry.id) id, min(entry.business_date) business_date,
-            min(entry.created_at) created_at, summary.order_id, NULL method,
+            iif(cause.credit_note_no IS NULL, ${FIRST_POSTED_AT}, cause.created_at) created_at,
+            summary.order_id, NULL method,
             iif(cause.credit_note_no IS NULL, entry.source_type, 'credit_note') kind,
             coalesce(cause.credit_note_no, invoice.invoice_no) number,
             sum(entry.sign * invoice.total_paise) amount_paise

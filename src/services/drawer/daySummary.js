@@ -1,4 +1,4 @@
-import { groupBy, sumBy } from "../../utils/collections";
+import { compareBy, groupBy, sumBy } from "../../utils/collections";
 import { DAY_MS, getDayStartMs } from "../../utils/dates";
 import { readRegister } from "../accounts/register";
 import { runRead } from "../database/runService";
@@ -29,11 +29,13 @@ const summarizeTakings = (payments) => ({
     method,
     amountPaise: sumTakings(payments.filter((payment) => payment.method === method)),
   })),
-  people: [...groupBy(payments, (payment) => payment.staffId)].map(([staffId, rows]) => ({
-    staffId,
-    name: rows[0].staffName,
-    amountPaise: sumTakings(rows),
-  })),
+  people: [...groupBy(payments, (payment) => payment.staffId)]
+    .map(([staffId, rows]) => ({
+      staffId,
+      name: rows[0].staffName,
+      amountPaise: sumTakings(rows),
+    }))
+    .sort(compareBy("name")),
   bankPayments: payments
     .filter((payment) => payment.bankPaise !== 0)
     .map(({ id, createdAt, method, customerName, invoiceNos, bankPaise }) => ({
@@ -57,12 +59,15 @@ const summarizeExpenses = (expenses) => ({
   })),
 });
 
+// Whoever explains a difference writes a later revision, so the name comes from the count itself.
 const findClosingCount = (reader, day) =>
   reader.get(
     `SELECT expected_paise, counted_paise, counted_paise - expected_paise difference_paise,
-            counted_at, staff.name staff_name
-     FROM current_drawer_counts drawer_count CROSS JOIN staff ON staff.id = drawer_count.staff_id
-     WHERE drawer_count.store_id = $storeId AND business_date = $businessDate AND kind = 'close'
+            counted_at,
+            (SELECT name FROM document_revisions CROSS JOIN staff ON staff.id = staff_id
+             WHERE source_id = drawer_count.source_id AND created_at = counted_at) staff_name
+     FROM current_drawer_counts drawer_count
+     WHERE store_id = $storeId AND business_date = $businessDate AND kind = 'close'
      ORDER BY counted_at DESC, sequence DESC LIMIT 1`,
     day,
   );

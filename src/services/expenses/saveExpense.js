@@ -22,7 +22,8 @@ import {
 const validateExpense = async (reader, input) => {
   const amountPaise = validatePositiveAmount(input.amountPaise);
   const category = await reader.get(
-    "SELECT id FROM accounts WHERE id = ? AND type = 'expense' AND NOT is_built_in",
+    `SELECT id FROM accounts
+     WHERE id = ? AND type = 'expense' AND NOT is_built_in AND deleted_at IS NULL`,
     [input.accountId],
   );
   if (!category) throw new RuleError("CHOICE_REQUIRED", {}, "accountId");
