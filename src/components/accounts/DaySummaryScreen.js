@@ -6,6 +6,7 @@ import { usePermission } from "../../hooks/services";
 import { PERMISSIONS } from "../../services/permissions";
 import { PAYMENT_METHOD_ICONS } from "../../styles/theme";
 import { formatPaise, formatPaiseCompact } from "../../utils/money";
+import PrintDaySummaryButton from "../printing/PrintDaySummaryButton";
 import { AmountRow, Button, ButtonRow, Card, QueryState, Screen, SectionTitle } from "../shared";
 import CountComparison from "./CountComparison";
 import { DayStepper } from "./DateSteppers";
@@ -134,6 +135,7 @@ const DaySummaryScreen = ({ navigation, route }) => {
       }
       footer={
         <ButtonRow>
+          <PrintDaySummaryButton storeId={storeId} businessDate={businessDate} />
           <Button label={t("common.done")} onPress={navigation.goBack} />
         </ButtonRow>
       }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../styles/theme";
 import { formatPaise } from "../../utils/money";
+import DuesReminderButton from "../invoices/DuesReminderButton";
 import { AmountRow, Button, ButtonRow, ListCard, ListRow, Row, Text } from "../shared";
 
 const CustomerDuesCard = ({ customer }) => {
@@ -30,8 +31,10 @@ const CustomerDuesCard = ({ customer }) => {
         )}
         {owedPaise > 0 && (
           <ButtonRow>
+            <DuesReminderButton customerId={customerId} size="small" />
             <Button
               variant="secondary"
+              icon="cash"
               size="small"
               label={t("payments.title")}
               onPress={() => navigation.navigate("TakePayment", { customerId })}

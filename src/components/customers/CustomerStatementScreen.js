@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { useCustomerStatement } from "../../hooks/customers";
 import { usePeriod } from "../../hooks/period";
 import { spacing } from "../../styles/theme";
+import ShareStatementButton from "../invoices/ShareStatementButton";
 import { AmountRow, Card, EmptyState, PagedList, PeriodChip, Screen } from "../shared";
 import StatementRow from "./StatementRow";
 
@@ -46,6 +47,7 @@ const CustomerStatementScreen = ({ navigation, route }) => {
       subtitle={statement?.customer.name}
       right={<PeriodChip value={period} onChange={setPeriod} periodNames={PERIOD_NAMES} />}
       isScrollable={false}
+      footer={<ShareStatementButton customerId={customerId} fromDate={fromDate} toDate={toDate} />}
     >
       <PagedList
         query={{ ...statementQuery, rows }}
