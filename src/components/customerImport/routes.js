@@ -1,1 +1,10 @@
-export const customerImportRoutes = [];
+import { PERMISSIONS } from "../../services/permissions";
+import CustomerImportScreen from "./CustomerImportScreen";
+
+export const customerImportRoutes = [
+  {
+    name: "CustomerImport",
+    component: CustomerImportScreen,
+    permission: PERMISSIONS.manageBusiness,
+  },
+];

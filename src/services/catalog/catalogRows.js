@@ -3,9 +3,13 @@ import { updateRow } from "../database/rows";
 
 const ORDER_LINE_COLUMNS = { services: "service_id", garment_types: "garment_type_id" };
 
-/** Returns the `sortOrder` that places a new row of `services` or `garment_types` last. */
-export const getNextSortOrder = async (reader, tableName) =>
-  (await reader.get(`SELECT max(sort_order) + 1 sort_order FROM ${tableName}`)).sortOrder;
+/** Returns the `sortOrder` that places a row of `services` or `garment_types` last, or first. */
+export const getOuterSortOrder = async (reader, tableName, { shouldSortFirst } = {}) => {
+  const { first, last } = await reader.get(
+    `SELECT min(sort_order) - 1 first, max(sort_order) + 1 last FROM ${tableName}`,
+  );
+  return shouldSortFirst ? first : last;
+};
 
 /**
  * Deactivates a row of `services` or `garment_types`, and deletes it if no invoice refers to it.

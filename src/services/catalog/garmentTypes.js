@@ -4,7 +4,7 @@ import { insertRow, updateRow } from "../database/rows";
 import { runWrite } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { validateChoice, validateInteger, validateName } from "../validation";
-import { getNextSortOrder, removeCatalogRow } from "./catalogRows";
+import { getOuterSortOrder, removeCatalogRow } from "./catalogRows";
 
 export const PIECE_COUNT_RANGE = { minimum: 1, maximum: 10 };
 
@@ -54,8 +54,8 @@ const validateGarmentType = async (reader, input, garmentTypeId) => {
 };
 
 /**
- * @param {{ name: string, icon?: string, pieceCount?: number, isActive?: boolean }} input
- *   `pieceCount` is the number of tags that one such garment gets.
+ * @param {{ name: string, icon?: string, pieceCount?: number, isActive?: boolean,
+ *   shouldSortFirst?: boolean }} input `pieceCount` is the number of tags that one such garment gets.
  * @returns {Promise<object>} The `garment_types` row.
  */
 export const createGarmentType = (context, input) =>
@@ -63,7 +63,7 @@ export const createGarmentType = (context, input) =>
     insertRow(transaction, "garment_types", {
       ...(await validateGarmentType(transaction, input, null)),
       id: createId(transaction),
-      sortOrder: await getNextSortOrder(transaction, "garment_types"),
+      sortOrder: await getOuterSortOrder(transaction, "garment_types", input),
     }),
   );
 
@@ -76,6 +76,8 @@ export const updateGarmentType = (context, { garmentTypeId, ...changes }) =>
   runWrite(context, PERMISSIONS.manageBusiness, async (transaction) => {
     const stored = await getExistingRow(transaction, "garment_types", garmentTypeId);
     const fields = await validateGarmentType(transaction, { ...stored, ...changes }, garmentTypeId);
+    if (changes.shouldSortFirst)
+      fields.sortOrder = await getOuterSortOrder(transaction, "garment_types", changes);
     return updateRow(transaction, "garment_types", garmentTypeId, fields);
   });
 

@@ -9,7 +9,7 @@ import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
 import { SAC_BY_CATEGORY } from "../tax/gst";
 import { validateAmount, validateChoice, validateName } from "../validation";
-import { getNextSortOrder, removeCatalogRow } from "./catalogRows";
+import { getOuterSortOrder, removeCatalogRow } from "./catalogRows";
 import { deleteOwnPrices } from "./prices";
 
 export const SERVICE_CATEGORIES = Object.keys(SAC_BY_CATEGORY);
@@ -54,7 +54,7 @@ export const createService = (context, input) =>
     insertRow(transaction, "services", {
       ...(await validateService(transaction, input, null)),
       id: createId(transaction),
-      sortOrder: await getNextSortOrder(transaction, "services"),
+      sortOrder: await getOuterSortOrder(transaction, "services"),
     }),
   );
 

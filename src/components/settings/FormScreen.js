@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import { useFormState } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import { useDiscardGuard, useFormSubmit } from "../../hooks/forms";
+import { useSuccessFeedback } from "../../hooks/successFeedback";
+import { Button, FormErrorBanner, Screen } from "../shared";
+import RemoveButton from "./RemoveButton";
+
+/**
+ * A settings form that closes once `onSave(values)` resolves. `fieldNames` is that of
+ * `useFormSubmit`; `removal` holds the props of `RemoveButton`.
+ */
+const FormScreen = ({ title, form, onSave, saveLabel, fieldNames, removal, children }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirmSuccess = useSuccessFeedback();
+  const { isDirty } = useFormState({ control: form.control });
+  const allowLeave = useDiscardGuard(isDirty);
+
+  const closeScreen = () => {
+    allowLeave();
+    navigation.goBack();
+  };
+  const saveValues = async (values) => {
+    await onSave(values);
+    confirmSuccess(t("common.saved"));
+    closeScreen();
+  };
+  const submit = useFormSubmit(form, saveValues, fieldNames);
+
+  const footer = (
+    <>
+      <FormErrorBanner control={form.control} />
+      <Button label={saveLabel ?? t("common.save")} icon="check" onPress={submit} />
+    </>
+  );
+
+  return (
+    <Screen title={title} leading="close" footer={footer}>
+      {children}
+      {Boolean(removal) && <RemoveButton {...removal} onRemoved={closeScreen} />}
+    </Screen>
+  );
+};
+
+export default FormScreen;
