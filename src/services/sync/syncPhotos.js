@@ -24,10 +24,18 @@ const forgetPhotoFile = ({ database }, fileId) =>
     transaction.run("DELETE FROM photo_files WHERE file_id = ?", [fileId]),
   );
 
-const uploadPhoto = async ({ drive, files, database, business, signal }, photoId) => {
+const uploadPhoto = async ({ drive, files, database, business, signal }, { id, photoId }) => {
   const bytes = await files.readBytes(getPhotoPath(photoId));
   const file = await drive.upload(buildFileName("photo", business.id, photoId), bytes, { signal });
-  await database.write((transaction) => insertPhotoFiles(transaction, parseFileNames([file])));
+  await database.write(async (transaction) => {
+    await insertPhotoFiles(transaction, parseFileNames([file]));
+    // That insert queued the photo again, which matters only if it was deleted meanwhile.
+    await transaction.run(
+      `DELETE FROM photo_queue WHERE id > $id AND photo_id = $photoId
+         AND (SELECT deleted_at FROM garment_photos WHERE id = $photoId) IS NULL`,
+      { id, photoId },
+    );
+  });
 };
 
 const downloadPhoto = async (session, { photoId, fileId }) => {
@@ -54,7 +62,7 @@ const syncPhoto = async (session, entry) => {
 
   const isOnDevice = await session.files.exists(path);
   if (isOnDevice === Boolean(fileId)) return false;
-  await (isOnDevice ? uploadPhoto(session, photoId) : downloadPhoto(session, entry));
+  await (isOnDevice ? uploadPhoto : downloadPhoto)(session, entry);
   return true;
 };
 

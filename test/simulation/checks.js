@@ -1,0 +1,49 @@
+import { auditLedger } from "../../src/services/audit/auditLedger";
+import { PHOTO_DIRECTORY } from "../../src/services/photos/photoRows";
+import { selectRows } from "../support/builders";
+import { readSyncedRows } from "../support/syncedPhones";
+
+const selectIds = async ({ context }, sql) => (await selectRows(context, sql)).map(({ id }) => id);
+
+/** Lists the revisions (of payments, invoices and all other documents) and the stage events. */
+export const listRecordIds = (device) =>
+  selectIds(device, "SELECT id FROM document_revisions UNION ALL SELECT id FROM stage_events");
+
+const listDifferentTables = async (world, { context }) => {
+  const expectedRows = await readSyncedRows(world.devices[0].context);
+  return Object.entries(await readSyncedRows(context))
+    .filter(([name, rows]) => JSON.stringify(rows) !== JSON.stringify(expectedRows[name]))
+    .map(([name]) => name);
+};
+
+const listMissingRecords = async (world, device) => {
+  const recordIds = new Set(await listRecordIds(device));
+  return [...world.recordIds].filter((id) => !recordIds.has(id));
+};
+
+const listMismatchedPhotos = async (world, device) => {
+  const fileNames = await device.context.files.list(PHOTO_DIRECTORY);
+  const photos = await selectRows(device.context, "SELECT id, deleted_at FROM garment_photos");
+  return photos.filter(({ id, deletedAt }) => fileNames.includes(`${id}.jpg`) !== !deletedAt);
+};
+
+/** Each returns the faults that it finds on one device. */
+const CHECKS = {
+  differentTables: listDifferentTables,
+  missingRecords: listMissingRecords,
+  pendingTransactions: (world, device) => selectIds(device, "SELECT id FROM pending_transactions"),
+  // The audit also reports repeated invoice numbers.
+  failedAuditChecks: (world, { context }) => auditLedger(context),
+  mismatchedPhotos: listMismatchedPhotos,
+};
+
+/** Throws unless the devices hold the same complete and balanced books. */
+export const verifyConvergence = async (world) => {
+  for (const [name, listFaults] of Object.entries(CHECKS)) {
+    for (const [index, device] of world.devices.entries()) {
+      const faults = await listFaults(world, device);
+      if (faults.length > 0)
+        throw new Error(`Device ${index} has ${name} ${JSON.stringify(faults)}`);
+    }
+  }
+};

@@ -1,0 +1,103 @@
+// Each event takes the world and one of its devices.
+import { loadDeviceIdentity } from "../../src/services/database/deviceIdentity";
+import { uploadBatch } from "../../src/services/sync/batchFiles";
+import { MAX_SMALL_BATCH_COUNT } from "../../src/services/sync/compactBatches";
+import { pullBusiness } from "../../src/services/sync/runSync";
+import { DAY_MS, MINUTE_MS } from "../../src/utils/dates";
+import { connectDrive } from "../support/syncedPhones";
+import { listRecordIds } from "./checks";
+import {
+  attemptSync,
+  CLOCK_SKEWS_MS,
+  createDevice,
+  injectDriveFault,
+  signInOwner,
+} from "./devices";
+import { performShopAction } from "./shopActions";
+
+export const MAX_LISTING_LAG_MS = 30 * MINUTE_MS;
+const MAX_DEVICE_COUNT = 4;
+
+export const workOffline = async (world, device) => {
+  const { random } = world;
+  for (let count = random.getInteger(1, 5); count > 0; count -= 1) {
+    world.driveClock.advance(random.pickItem([0, 1000, MINUTE_MS]));
+    await performShopAction(await signInOwner(device, random), random);
+    world.countEvent("actions");
+  }
+  for (const id of await listRecordIds(device)) world.recordIds.add(id);
+};
+
+const syncWithDriveFault = (world, device) => {
+  injectDriveFault(device, world.random);
+  return attemptSync(world, device);
+};
+
+const crashDuringSync = (world, device) => {
+  const { random } = world;
+  device.remainingStatementCount = random.getInteger(0, random.pickItem([40, 120, 400]));
+  return attemptSync(world, device);
+};
+
+const workDuringSync = (world, device) =>
+  Promise.all([attemptSync(world, device), workOffline(world, device)]);
+
+const syncAllAtOnce = (world) =>
+  Promise.all(world.devices.map((device) => attemptSync(world, device)));
+
+const advanceDriveClock = ({ driveClock, random }) =>
+  driveClock.advance(random.pickItem([5 * MINUTE_MS, 90 * MINUTE_MS, DAY_MS, 20 * DAY_MS]));
+
+const changeClockSkew = ({ random }, device) => {
+  device.clockSkewMs = random.pickItem(CLOCK_SKEWS_MS);
+};
+
+const changeListingLag = ({ backend, random }) =>
+  backend.setListingLagMs(random.pickItem([0, 0, 2 * MINUTE_MS, MAX_LISTING_LAG_MS]));
+
+/** Stands in for a busy day, after which the next full listing compacts every small batch. */
+const uploadEmptyBatches = async ({ business, driveClock }, { context }) => {
+  for (let count = 0; count < MAX_SMALL_BATCH_COUNT; count += 1) {
+    await uploadBatch({ ...context, business }, []);
+  }
+  driveClock.advance(DAY_MS);
+};
+
+const emptyDrive = (world) => {
+  world.backend.clearFiles();
+  world.countEvent("emptiedDrives");
+};
+
+export const joinDevice = async (world) => {
+  if (world.devices.length === MAX_DEVICE_COUNT) return;
+  const device = await createDevice(world);
+  await connectDrive(device.context);
+  try {
+    await pullBusiness(device.context, { business: world.business });
+  } catch (error) {
+    if (error.code !== "BUSINESS_NOT_UPLOADED") throw error;
+    await device.context.database.close();
+    return;
+  }
+  device.context.device = await loadDeviceIdentity(device.context);
+  world.devices.push(device);
+  world.countEvent("joins");
+};
+
+const WEIGHTED_EVENTS = [
+  [workOffline, 36],
+  [attemptSync, 14],
+  [syncWithDriveFault, 12],
+  [crashDuringSync, 8],
+  [workDuringSync, 5],
+  [syncAllAtOnce, 4],
+  [advanceDriveClock, 8],
+  [changeClockSkew, 2],
+  [changeListingLag, 6],
+  [uploadEmptyBatches, 1],
+  [emptyDrive, 1],
+  [joinDevice, 2],
+].flatMap(([event, weight]) => Array(weight).fill(event));
+
+export const runRandomEvent = (world) =>
+  world.random.pickItem(WEIGHTED_EVENTS)(world, world.random.pickItem(world.devices));

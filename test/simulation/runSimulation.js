@@ -1,0 +1,77 @@
+import { createSampleBusiness } from "../../dev/demoShop/createSampleBusiness";
+import { createStaff } from "../../src/services/staff/staff";
+import { findLocalBusiness } from "../../src/services/sync/businesses";
+import { createFakeClock } from "../fakes/device/fakeClock";
+import { createSeededRandom } from "../fakes/device/seededRandom";
+import { createFakeDriveBackend } from "../fakes/drive";
+import { addSecondStore } from "../support/builders";
+import { SELLER_GSTIN } from "../support/createTestBusiness";
+import { connectDrive } from "../support/syncedPhones";
+import { verifyConvergence } from "./checks";
+import { createDevice, signInOwner, syncCompletely } from "./devices";
+import { joinDevice, MAX_LISTING_LAG_MS, runRandomEvent, workOffline } from "./events";
+
+const EVENT_COUNT = 80;
+const MAX_SETTLING_ROUND_COUNT = 8;
+
+const createWorld = (seed) => {
+  const driveClock = createFakeClock();
+  const eventCounts = {};
+  return {
+    random: createSeededRandom(seed),
+    driveClock,
+    backend: createFakeDriveBackend({ clock: driveClock }),
+    devices: [],
+    recordIds: new Set(),
+    eventCounts,
+    countEvent: (name) => {
+      eventCounts[name] = (eventCounts[name] ?? 0) + 1;
+    },
+  };
+};
+
+const setUpBusiness = async (world) => {
+  const device = await createDevice(world);
+  world.devices.push(device);
+  const business = await createSampleBusiness(device.context, { gstin: SELLER_GSTIN });
+  await addSecondStore(business);
+  await createStaff(business.owner, { name: "Partner", role: "owner", pin: "4821" });
+  await workOffline(world, device);
+  await connectDrive(await signInOwner(device, world.random));
+  await syncCompletely(device);
+  world.business = await findLocalBusiness(device.context);
+  await joinDevice(world);
+};
+
+/** Syncs every device without faults until each only checks its marker and lists files. */
+const settleDevices = async ({ backend, driveClock, devices }) => {
+  backend.setListingLagMs(0);
+  driveClock.advance(MAX_LISTING_LAG_MS);
+  for (let round = 0; round < MAX_SETTLING_ROUND_COUNT; round += 1) {
+    for (const device of devices) await syncCompletely(device);
+    const requests = devices.map(({ context }) => context.drive.requests.splice(0));
+    // The first round may only have learned that a full listing is due.
+    if (round > 0 && requests.every((methods) => String(methods) === "download,list")) return;
+  }
+  throw new Error(`Devices still transfer files after ${MAX_SETTLING_ROUND_COUNT} rounds`);
+};
+
+/**
+ * Runs two to four devices through random work and faults on the real services, then stops the
+ * faults and checks that they converge. The error of a failure names `seed`.
+ * @returns {Promise<Record<string, number>>} How often each kind of event happened.
+ */
+export const runSimulation = async (seed) => {
+  const world = createWorld(seed);
+  try {
+    await setUpBusiness(world);
+    for (let count = 0; count < EVENT_COUNT; count += 1) await runRandomEvent(world);
+    await settleDevices(world);
+    await verifyConvergence(world);
+    return world.eventCounts;
+  } catch (error) {
+    throw new Error(`Simulation failed with seed ${seed}: ${error.message}`, { cause: error });
+  } finally {
+    for (const { context } of world.devices) await context.database.close();
+  }
+};
