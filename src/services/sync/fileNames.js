@@ -1,4 +1,4 @@
-const FILE_NAME = /^([a-z]+)-([0-9a-f-]{36})-(.*)$/;
+const FILE_NAME = /^([a-z]+)-([0-9a-f]{32})-(.*)$/;
 
 /**
  * Returns the name of a file on Drive. The business id keeps two businesses in one account apart.

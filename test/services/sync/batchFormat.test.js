@@ -1,10 +1,10 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { encodeBatch, parseBatch } from "../../../src/services/sync/batchFormat";
 import { readSyncedSchema } from "../../../src/services/sync/syncedSchema";
 import { createEmptyContext } from "../../support/createTestBusiness";
 
-const BUSINESS_ID = "01a2ee69-2d40-71ae-b130-021b81ba6d66";
+const BUSINESS_ID = "01a2ee692d4071aeb130021b81ba6d66";
 const ORDER = {
   id: "order-1",
   storeId: "store-1",
