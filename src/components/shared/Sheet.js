@@ -1,18 +1,51 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
-import { useContext, useLayoutEffect } from "react";
+import { useContext, useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
-import Modal from "react-native-modal";
+import {
+  Animated,
+  Easing,
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
 import { Portal } from "react-native-paper";
-import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { confirmDiscard } from "../../hooks/forms";
+import { useBackButton } from "../../hooks/navigation";
 import { colors, radii, spacing } from "../../styles/theme";
 import IconButton from "./IconButton";
 import Row from "./Row";
 import Text from "./Text";
 
-const OPEN_DURATION_MS = 180;
+const OPEN_ANIMATION = {
+  toValue: 1,
+  duration: 200,
+  easing: Easing.out(Easing.cubic),
+  useNativeDriver: true,
+};
+const SLIDE_DISTANCE = 320;
+const BACKDROP_OPACITY = 0.45;
+
+const useOpeningStyles = () => {
+  const [progress] = useState(() => new Animated.Value(0));
+  useEffect(() => {
+    const animation = Animated.timing(progress, OPEN_ANIMATION);
+    animation.start();
+    return () => animation.stop();
+  }, [progress]);
+
+  return useMemo(() => {
+    const interpolate = (outputRange) => progress.interpolate({ inputRange: [0, 1], outputRange });
+    return {
+      backdrop: { opacity: interpolate([0, BACKDROP_OPACITY]) },
+      sheet: { transform: [{ translateY: interpolate([SLIDE_DISTANCE, 0]) }] },
+    };
+  }, [progress]);
+};
 
 const SheetModal = ({
   title,
@@ -27,33 +60,30 @@ const SheetModal = ({
 }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const openingStyles = useOpeningStyles();
   const requestClose = () => (hasChanges ? confirmDiscard(onClose) : onClose());
+  useBackButton(requestClose);
 
   return (
-    <Modal
-      isVisible
-      coverScreen={false}
-      useNativeDriver
-      animationInTiming={OPEN_DURATION_MS}
-      backdropTransitionInTiming={OPEN_DURATION_MS}
-      backdropColor={colors.backdrop}
-      backdropOpacity={0.45}
-      deviceHeight={frame.height}
-      onBackdropPress={requestClose}
-      onBackButtonPress={requestClose}
-      style={styles.modal}
-    >
+    <>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, openingStyles.backdrop]}>
+        <Pressable tabIndex={-1} onPress={requestClose} style={styles.backdrop} />
+      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
       >
-        <View
+        <Animated.View
           role="dialog"
           aria-modal
           onAccessibilityEscape={requestClose}
-          style={[styles.sheet, isTall && styles.tall, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            isTall && styles.tall,
+            { paddingBottom: insets.bottom },
+            openingStyles.sheet,
+          ]}
         >
           <Row style={styles.header}>
             <View style={styles.titles}>
@@ -84,9 +114,9 @@ const SheetModal = ({
             children
           )}
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
-    </Modal>
+    </>
   );
 };
 
@@ -117,7 +147,7 @@ const Sheet = ({ isVisible = true, ...modalProps }) => {
 };
 
 const styles = StyleSheet.create({
-  modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   sheet: {
     flexShrink: 1,
