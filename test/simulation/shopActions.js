@@ -22,6 +22,7 @@ const OTHER_ACTIONS = [
     draw: (random) => ({
       taxRateBasisPoints: random.pickItem([0, 500, 1800]),
       invoicePrefix: random.pickItem(["KL", "SD"]),
+      upiId: "sample.shop@okbank",
     }),
   },
   { service: createStaff, draw: (random) => ({ ...drawName(random), role: "owner", pin: "4821" }) },

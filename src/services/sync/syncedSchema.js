@@ -24,7 +24,7 @@ const getValueKind = ({ name, type }) => {
   if (BOOLEAN_COLUMN.test(name)) return "boolean";
   if (JSON_COLUMNS.has(name)) return "list";
   if (type === "INTEGER") return "integer";
-  if (/(^|_)id$/.test(name)) return "id";
+  if (name === "id" || name === "source_id") return "id";
   return name.endsWith("_date") ? "date" : "text";
 };
 

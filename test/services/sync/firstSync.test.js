@@ -1,4 +1,5 @@
 import { auditLedger } from "../../../src/services/audit/auditLedger";
+import { getBusiness } from "../../../src/services/business/getBusiness";
 import { updateBusiness } from "../../../src/services/business/updateBusiness";
 import { listDriveBusinesses } from "../../../src/services/sync/businesses";
 import { pullBusiness, runSync } from "../../../src/services/sync/runSync";
@@ -32,6 +33,16 @@ describe("a first sync", () => {
 
     expect(await readSyncedRows(joined)).toEqual(await readSyncedRows(history));
     expect(await auditLedger(joined)).toEqual([]);
+  });
+
+  it("should carry settings with punctuation and line breaks", async () => {
+    const first = await createFirstPhone();
+    const settings = { upiId: "sample.shop@okbank", invoiceFooter: 'Thank you!\n"Come again"' };
+    await updateBusiness(first.owner, settings);
+    await connectDrive(first.owner);
+    await runSync(first.owner);
+
+    expect(await getBusiness((await joinPhone(first)).owner)).toMatchObject(settings);
   });
 
   it("should split a long history into batches of whole transactions near 1 MB", async () => {
