@@ -1,6 +1,10 @@
+const path = require("node:path");
+
 const { getDefaultConfig } = require("expo/metro-config");
 
 const config = getDefaultConfig(__dirname);
+// The app's source is outside this workspace.
+config.watchFolders = [path.dirname(__dirname)];
 // In the browser, SQLite and the barcode reader are WebAssembly modules.
 config.resolver.assetExts.push("wasm");
 

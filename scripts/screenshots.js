@@ -13,6 +13,7 @@ import { parseArgs } from "node:util";
 
 import { openApp } from "./support/appDriver";
 import { launchBrowser } from "./support/browser";
+import { runScript } from "./support/commandLine";
 import { startDevServer } from "./support/devServer";
 
 const SCENE_DIRECTORY = path.join(__dirname, "scenes");
@@ -108,4 +109,4 @@ const saveScreenshots = async () => {
   }
 };
 
-saveScreenshots();
+runScript(saveScreenshots);

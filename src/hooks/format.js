@@ -25,7 +25,8 @@ export const useErrorMessage = () => {
   return useCallback(
     (error) => {
       if (!error || error instanceof PromptDismissedError) return null;
-      if (i18n.exists(`errors.${error.code}`)) return t(`errors.${error.code}`, error.parameters);
+      if (i18n.exists(`errors.${error.code}`, error.parameters))
+        return t(`errors.${error.code}`, error.parameters);
       return t(
         STORAGE_FULL_PATTERN.test(error.message)
           ? "common.storageFullError"

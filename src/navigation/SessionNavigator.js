@@ -27,8 +27,10 @@ const SessionNavigator = ({ business, staffMembers }) => {
           collapsable={false}
           style={[styles.layer, isLocked && styles.hidden]}
         >
-          <MainNavigator />
-          <ServicePrompt staffMembers={staffMembers} />
+          <Portal.Host>
+            <MainNavigator />
+            <ServicePrompt staffMembers={staffMembers} />
+          </Portal.Host>
         </View>
       )}
       {isLocked && (

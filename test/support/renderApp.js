@@ -9,7 +9,7 @@ import { createPrintingFakes } from "../fakes/printing";
 import { createEmptyContext, createTestBusiness } from "./createTestBusiness";
 import { createUserActions } from "./userActions";
 
-const createAdapters = (overrides) => {
+export const createAdapters = (overrides) => {
   const deviceFakes = { ...createDeviceFakes(), ...overrides };
   return {
     ...deviceFakes,

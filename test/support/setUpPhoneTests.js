@@ -4,9 +4,6 @@ import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import "@testing-library/react-native/dont-cleanup-after-each";
 import "react-native-gesture-handler/jestSetup";
 
-// react-native-modal still reads this deprecated export of React Native.
-const EXPECTED_LIBRARY_WARNING = /InteractionManager has been deprecated/;
-
 // Jest has no layout engine, so the two libraries that measure native views get fixed sizes.
 jest.mock(
   "react-native-safe-area-context",
@@ -30,8 +27,7 @@ beforeEach(() => {
 
   for (const method of ["warn", "error"]) {
     jest.spyOn(console, method).mockImplementation((...values) => {
-      const message = format(...values);
-      if (!EXPECTED_LIBRARY_WARNING.test(message)) consoleMessages.push(message);
+      consoleMessages.push(format(...values));
     });
   }
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { AppState, DeviceEventEmitter } from "react-native";
 
 const CONTROL_ROLE = /^(button|tab|radio|checkbox|switch|link)$/;
 
@@ -39,6 +40,14 @@ const dispatchEvent = (element, eventName, ...values) =>
     fireEvent(element, eventName, ...values);
   });
 
+/** Returns the listeners that are still subscribed to React Native's mock of AppState. */
+const getAppStateListeners = () => {
+  const { calls, results } = AppState.addEventListener.mock;
+  return calls
+    .filter((call, index) => results[index].value.remove.mock.calls.length === 0)
+    .map(([, listener]) => listener);
+};
+
 /** Returns the actions of a user on the rendered app. `taps.count` counts the calls of `tap`. */
 export const createUserActions = () => {
   const taps = { count: 0 };
@@ -65,6 +74,8 @@ export const createUserActions = () => {
     enterPin: async (pin) => {
       for (const digit of pin) await pressControl(new RegExp(`^${digit}$`));
     },
+    pressBackButton: () => act(async () => DeviceEventEmitter.emit("hardwareBackPress")),
+    resume: () => act(async () => getAppStateListeners().forEach((listener) => listener("active"))),
     scanCode: async (text) =>
       dispatchEvent(await screen.findByTestId("camera-preview"), "codeScanned", text),
     pickDate: async (date) =>

@@ -13,6 +13,7 @@ export const createBrowserFiles = () => {
   });
   return {
     ...files,
+    importFile: async (uri, path) => files.writeBytes(path, await (await fetch(uri)).arrayBuffer()),
     // As on a phone, a missing file still has a URI, which then fails to load.
     getUri: async (path) => URL.createObjectURL(new Blob([(await get(path, store)) ?? ""])),
   };

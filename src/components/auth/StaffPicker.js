@@ -10,7 +10,7 @@ const StaffPicker = ({ staffMembers, selectedId, isCompact, onSelect }) => {
   const { t } = useTranslation();
   const frame = useSafeAreaFrame();
   // A card cut by the screen edge shows that the row scrolls.
-  const visibleCardCount = staffMembers.length > 3 ? 3.4 : 3;
+  const visibleCardCount = staffMembers.length > 3 ? 3.4 : Math.max(staffMembers.length, 2);
   const cardPitch = (frame.width - 2 * spacing.lg + spacing.sm) / visibleCardCount;
 
   return (
@@ -30,7 +30,12 @@ const StaffPicker = ({ staffMembers, selectedId, isCompact, onSelect }) => {
           style={[styles.card, { width: cardPitch - spacing.sm }]}
         >
           <StaffAvatar staff={staff} size={isCompact ? 36 : 44} />
-          <Text variant="bodyStrong" numberOfLines={1} style={styles.name}>
+          <Text
+            variant="bodyStrong"
+            align="center"
+            numberOfLines={isCompact ? 1 : 2}
+            style={styles.name}
+          >
             {staff.name}
           </Text>
           <Text variant="caption" tone="secondary" numberOfLines={1}>

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 
 import { useOpenTab } from "../../hooks/navigation";
@@ -10,6 +11,7 @@ import StageCounts from "./StageCounts";
 
 const HomeOverview = ({ summary: { amounts, stageCounts, overdueCount } }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const openTab = useOpenTab();
   const isOwner = usePermission(PERMISSIONS.manageBusiness);
 
@@ -21,7 +23,7 @@ const HomeOverview = ({ summary: { amounts, stageCounts, overdueCount } }) => {
         <Banner
           tone="warning"
           message={t(isOwner ? "home.negativeDrawerOwner" : "home.negativeDrawerStaff")}
-          onPress={isOwner ? () => openTab("Accounts") : undefined}
+          onPress={isOwner ? () => navigation.navigate("StartingBalances") : undefined}
         />
       )}
       <SectionTitle title={t("home.ordersByStage")} />

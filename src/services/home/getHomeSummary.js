@@ -8,11 +8,11 @@ import { hasPermission, PERMISSIONS, requireStoreAccess } from "../permissions";
 
 const countOrders = async (reader) => {
   const rows = await reader.all(
-    `SELECT stage, count(*) order_count, sum(${ORDER_IS_OVERDUE}) overdue_count,
-            sum(due_date = $today) due_today_count
-     FROM order_summaries WHERE status = 'open' AND store_id = $storeId GROUP BY stage
+    `SELECT stage, count(*) order_count, sum(${ORDER_IS_OVERDUE}) overdue_count
+     FROM order_summaries INDEXED BY open_orders
+     WHERE status = 'open' AND store_id = $storeId GROUP BY stage
      UNION ALL
-     SELECT 'delivered', count(*), 0, 0 FROM order_summaries
+     SELECT 'delivered', count(*), 0 FROM order_summaries INDEXED BY delivered_orders
      WHERE ${ORDER_FILTERS.deliveredToday.condition} AND store_id = $storeId`,
     { storeId: reader.storeId, ...getDateParameters(reader.today) },
   );
@@ -20,7 +20,6 @@ const countOrders = async (reader) => {
   return {
     stageCounts: Object.fromEntries(STAGES.map((stage) => [stage, getOrderCount(stage)])),
     overdueCount: sumBy(rows, (row) => row.overdueCount),
-    dueTodayCount: sumBy(rows, (row) => row.dueTodayCount),
   };
 };
 
@@ -42,7 +41,7 @@ const getAmounts = async (reader) => {
  * Returns today's figures for the active store. Stage counts are of open orders, except that
  * `delivered` counts today's. `amounts` is null for staff who may not see money.
  * @returns {Promise<{ stageCounts: Object<string, number>, overdueCount: number,
- *   dueTodayCount: number, amounts: ?{ salesPaise: number, cashPaise: number } }>}
+ *   amounts: ?{ salesPaise: number, cashPaise: number } }>}
  */
 export const getHomeSummary = (context) =>
   runRead(context, PERMISSIONS.trackGarments, async (reader) => {
