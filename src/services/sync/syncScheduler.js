@@ -11,7 +11,7 @@ import { getSyncStatus } from "./syncStatus";
 const WRITE_DELAY_MS = 3000;
 const SYNC_INTERVAL_MS = MINUTE_MS;
 const FIRST_RETRY_DELAY_MS = 15_000;
-const MAX_RETRY_DELAY_MS = 10 * MINUTE_MS;
+const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 const INITIAL_STATE = {
   isOnline: true,

@@ -114,13 +114,13 @@ describe("createSyncScheduler", () => {
     expect(jest.getTimerCount()).toBe(0);
   });
 
-  it("should double the retry delay up to ten minutes, whatever is written", async () => {
+  it("should double the retry delay up to five minutes, whatever is written", async () => {
     first.drive.injectFault({ method: "list", code: "DRIVE_RATE_LIMITED", count: 8 });
     await launch();
     await createSampleOrder(first);
-    await advanceSeconds(2210);
+    await advanceSeconds(1430);
 
-    expect(syncTimes).toEqual([0, 15, 45, 105, 225, 465, 945, 1545, 2145, 2205]);
+    expect(syncTimes).toEqual([0, 15, 45, 105, 225, 465, 765, 1065, 1365, 1425]);
   });
 
   it("should keep a failure in its state until a sync on demand succeeds", async () => {
