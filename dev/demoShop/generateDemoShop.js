@@ -9,6 +9,7 @@ export const generateDemoShop = (context, { onProgress } = {}) => {
     dayCount: countDays(addMonths(getMonthStart(today), -6), today) + 1,
     storeCount: 2,
     customerCount: 60,
+    growthFactor: 4,
     drawerDayCount: 7,
     seed: 1,
     onProgress,

@@ -49,11 +49,12 @@ const setUpBusiness = async (context, storeCount) => {
   return { ...business, stores: storeIds.map((id) => ({ id, salesPaise: 0 })) };
 };
 
-/** Business grows by half over the history. Even a small shop is busy on the last five days. */
-const planDailyOrderCounts = (orderCount, dayCount) => {
+/** Daily orders grow steadily by `growthFactor`. Even a small shop is busy on the last four days. */
+const planDailyOrderCounts = ({ orderCount, dayCount, growthFactor }) => {
+  const firstDayCount = (2 * orderCount) / dayCount / (1 + growthFactor);
   const weights = Array.from({ length: dayCount }, (_, dayIndex) => {
-    const expectedCount = (orderCount / dayCount) * (0.8 + (0.4 * dayIndex) / dayCount);
-    return dayIndex >= dayCount - 5 ? Math.max(expectedCount, 16) : expectedCount;
+    const expectedCount = firstDayCount * (1 + ((growthFactor - 1) * dayIndex) / dayCount);
+    return dayIndex >= dayCount - 4 ? Math.max(expectedCount, 10) : expectedCount;
   });
   const scale = orderCount / sumBy(weights, (weight) => weight);
   let cumulativeCount = 0;
@@ -87,7 +88,8 @@ const runDay = async (shop, tasks, endMs) => {
  * Writes a shop's history, ending now, into an empty database through the real services.
  * @param {object} context Adapters, `database` and `device`.
  * @param {{ orderCount: number, dayCount: number, storeCount: number, customerCount: number,
- *   drawerDayCount: number, seed: number, onProgress?: (fraction: number) => void }} options
+ *   growthFactor: number, drawerDayCount: number, seed: number,
+ *   onProgress?: (fraction: number) => void }} options
  *   The drawer is counted on the last `drawerDayCount` days.
  */
 export const generateShop = async (context, options) => {
@@ -124,7 +126,7 @@ export const generateShop = async (context, options) => {
     return takeOrder(shop, random.pickItem(weightedStores), orderIndex);
   };
 
-  const days = [...planDailyOrderCounts(orderCount, dayCount).entries()];
+  const days = [...planDailyOrderCounts(options).entries()];
   while (days.length > 0) {
     await database.runBatch(async () => {
       for (const [dayIndex, dailyOrderCount] of days.splice(0, DAYS_PER_TRANSACTION)) {

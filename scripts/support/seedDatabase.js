@@ -11,6 +11,7 @@ const getShopSize = (orderCount) => {
   return {
     orderCount,
     dayCount,
+    growthFactor: 1.5,
     drawerDayCount: dayCount,
     storeCount: orderCount > 20_000 ? 3 : 1,
     customerCount: Math.ceil(orderCount / 8),

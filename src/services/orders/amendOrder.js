@@ -44,8 +44,10 @@ const resettleOrder = async (transaction, orderId, reason) => {
     "SELECT source_id FROM current_payments WHERE order_id = ? AND kind = 'write_off'",
     [orderId],
   );
+  // This dates the reversals today, so a month that has ended keeps its bad debts.
+  const creditNoteDate = transaction.today;
   for (const { sourceId } of writeOffs) {
-    await voidDocument(transaction, { sourceType: "payment", sourceId, reason });
+    await voidDocument(transaction, { sourceType: "payment", sourceId, reason, creditNoteDate });
   }
   return settleRounding(transaction, orderId);
 };
