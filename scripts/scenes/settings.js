@@ -1,6 +1,6 @@
 const openSettings = async ({ tap, t }, topic) => {
   await tap(t("more.title"));
-  await tap(t("settings.title"));
+  await tap(t("more.settings"));
   if (topic) await tap(t(`settings.${topic}.title`));
 };
 
@@ -79,7 +79,10 @@ export const scenes = [
     await tap(t("settings.staff.pin"));
     await capture("staff-pin");
   }),
-  defineScene("recovery-code", "recoveryCode"),
+  defineScene("recovery-code", "recoveryCode", async ({ tap, capture, t }) => {
+    await tap(t("settings.recoveryCode.renew"));
+    await capture("recovery-code-renewed");
+  }),
   defineScene("expense-categories", "expenseCategories", async ({ tap, capture }) => {
     await tap("Rent");
     await capture("expense-category-form");
@@ -99,5 +102,7 @@ export const scenes = [
     await app.capture("import-preview");
     await app.tap(app.t("customerImport.groups.refusedRows.title"));
     await app.capture("import-refused");
+    await app.tap(app.t("customerImport.add", { count: 3 }));
+    await app.capture("import-finished");
   }),
 ];

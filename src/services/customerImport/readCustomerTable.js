@@ -3,9 +3,10 @@ import Papa from "papaparse";
 import { RuleError } from "../RuleError";
 import { identifyColumn } from "./csvHeaders";
 
-export const MAX_FILE_MEGABYTES = 10;
-export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
-export const MAX_ROW_COUNT = 50_000;
+const MAX_FILE_MEGABYTES = 10;
+const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024;
+const MAX_ROW_COUNT = 50_000;
+const MAX_COLUMN_COUNT = 300;
 /** The rows in a spreadsheet, which may save its blank rows too. */
 const MAX_LINE_COUNT = 1_048_576;
 /** Title rows and blank rows may precede the header. */
@@ -42,6 +43,9 @@ const findHeader = (text) => {
 };
 
 const identifyColumns = ({ cells, rowNumber }) => {
+  if (cells.length > MAX_COLUMN_COUNT) {
+    throw new RuleError("CSV_TOO_MANY_COLUMNS", { rowNumber, maximum: MAX_COLUMN_COUNT });
+  }
   const columns = cells.map(identifyColumn);
   for (const field of SINGLE_COLUMN_FIELDS) {
     const [first, second] = columns.filter((column) => column.field === field);

@@ -196,6 +196,16 @@ describe("parseCustomerCsv", () => {
       expect(parseRow({ name: "a".repeat(101) })).toEqual(buildRefusal(2, "TEXT_TOO_LONG"));
     });
 
+    it("should read 300 columns", () => {
+      expect(parseCustomerCsv(`${HEADER}${",".repeat(296)}\n${ROWS}`).customers).toHaveLength(2);
+    });
+
+    it("should refuse 301 columns", () => {
+      expect(parseCustomerCsv(`${HEADER}${",".repeat(297)}\n${ROWS}`)).toEqual(
+        buildRefusal(1, "CSV_TOO_MANY_COLUMNS"),
+      );
+    });
+
     it("should read 50,000 rows", () => {
       expect(parseCustomerCsv(buildFile(50_000)).customers).toHaveLength(50_000);
     });
