@@ -14,6 +14,7 @@ const ZERO_AMOUNT = /^(|(₹|rs\.?)?\s*[-–—]+|nil)$/i;
 const UNREADABLE_NAME = /^[? .]+$|\ufffd/;
 /** Google Contacts separates the values in a cell with " ::: ". */
 const VALUE_SEPARATOR = /:::|[/,;\n]/;
+const MAX_CELL_VALUE_COUNT = 10;
 const SCIENTIFIC_NOTATION = /^\d([.,]\d+)?e\+?\d+$/i;
 /** Left by a spreadsheet around a phone number: ="…", an apostrophe, digit groups, ".00". */
 const NUMBER_FORMATTING = /[="',]|\.00?$|\.(?=\d{3})/g;
@@ -38,7 +39,7 @@ export const parseTextCell = (cell) =>
 /** Tells whether `text` stands for an empty cell, as "-" and "N/A" do. */
 export const isPlaceholder = (text) => PLACEHOLDER.test(text);
 
-export const splitValues = (text) => text.split(VALUE_SEPARATOR);
+export const splitValues = (text) => text.split(VALUE_SEPARATOR, MAX_CELL_VALUE_COUNT);
 
 export const parseNameCell = (text) => {
   if (UNREADABLE_NAME.test(text)) throw new RuleError("NAME_UNREADABLE");

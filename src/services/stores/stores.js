@@ -74,7 +74,7 @@ export const updateStore = (context, { storeId, ...changes }) =>
 const requireIdleStore = async (reader, storeId) => {
   const { hasOtherStore, openOrderCount, staffName } = await reader.get(
     `SELECT EXISTS (SELECT 1 FROM stores WHERE id <> $storeId AND NOT is_archived) has_other_store,
-            (SELECT count(*) FROM order_summaries
+            (SELECT count(*) FROM order_summaries INDEXED BY open_orders
              WHERE status = 'open' AND store_id = $storeId) open_order_count,
             (SELECT name FROM staff WHERE store_id = $storeId AND deleted_at IS NULL) staff_name`,
     { storeId },
@@ -98,7 +98,7 @@ export const removeStore = (context, { storeId }) =>
     await requireIdleStore(transaction, storeId);
     const { hasHistory } = await transaction.get(
       `SELECT EXISTS (SELECT 1 FROM account_totals WHERE store_id = $storeId
-                      UNION ALL SELECT 1 FROM orders WHERE store_id = $storeId) has_history`,
+                      UNION ALL SELECT 1 FROM order_summaries WHERE store_id = $storeId) has_history`,
       { storeId },
     );
     const deletedAt = hasHistory ? null : transaction.now;
