@@ -1,3 +1,6 @@
+import { mkdtemp } from "node:fs/promises";
+import path from "node:path";
+
 import { createNodeSqlite } from "../../scripts/support/nodeAdapters";
 import { DRIVE_ERROR_CODES, DriveError } from "../../src/services/sync/DriveError";
 import { runSync } from "../../src/services/sync/runSync";
@@ -7,6 +10,7 @@ import { createEmptyContext } from "../support/createTestBusiness";
 import { interceptStatements } from "../support/interceptStatements";
 import { createPhoneAdapters } from "../support/syncedPhones";
 
+export const MAX_LISTING_LAG_MS = 30 * MINUTE_MS;
 export const CLOCK_SKEWS_MS = [0, 0, 60 * MINUTE_MS, -60 * MINUTE_MS, 40 * DAY_MS, -400 * DAY_MS];
 
 const FAULT_CODES = ["timeout", "offline", "rateLimited", "unavailable", "storageFull"].map(
@@ -15,19 +19,33 @@ const FAULT_CODES = ["timeout", "offline", "rateLimited", "unavailable", "storag
 
 class SimulatedCrash extends Error {}
 
+/** A restore needs database files, but a simulated crash never loses what the system has cached. */
+const createNonDurableSqlite = (directory) => {
+  const sqlite = createNodeSqlite(directory);
+  const openConnection = async (name) => {
+    const connection = await sqlite.openConnection(name);
+    await connection.execAsync(
+      "PRAGMA synchronous = OFF; PRAGMA journal_mode = MEMORY; PRAGMA locking_mode = EXCLUSIVE",
+    );
+    return connection;
+  };
+  return { ...sqlite, openConnection };
+};
+
 /**
  * Returns a device with an empty database. Its clock is Drive's plus `clockSkewMs`. Once it has run
  * `remainingStatementCount` statements it has crashed: only the rollback still runs.
  */
-export const createDevice = async ({ backend, driveClock, random }) => {
+export const createDevice = async ({ backend, directory, driveClock, random }) => {
   const device = {
+    directory: await mkdtemp(path.join(directory, "device-")),
     clockSkewMs: random.pickItem(CLOCK_SKEWS_MS),
     remainingStatementCount: Infinity,
   };
   device.context = await createEmptyContext({
     ...createPhoneAdapters(backend, random.getInteger(1, 2 ** 30)),
     clock: { ...driveClock, now: () => driveClock.now() + device.clockSkewMs },
-    sqlite: interceptStatements(createNodeSqlite(), (sql) => {
+    sqlite: interceptStatements(createNonDurableSqlite(device.directory), (sql) => {
       device.remainingStatementCount -= 1;
       if (device.remainingStatementCount < 0 && sql !== "ROLLBACK") throw new SimulatedCrash();
     }),
@@ -81,4 +99,10 @@ export const syncCompletely = async ({ context }) => {
   let result;
   do result = await runSync(context);
   while (result.hasQueuedPhotos);
+};
+
+/** Afterwards every listing is up to date. */
+export const endListingLag = ({ backend, driveClock }) => {
+  backend.setListingLagMs(0);
+  driveClock.advance(MAX_LISTING_LAG_MS);
 };

@@ -1,22 +1,17 @@
 // Each event takes the world and one of its devices.
-import { loadDeviceIdentity } from "../../src/services/database/deviceIdentity";
 import { uploadBatch } from "../../src/services/sync/batchFiles";
 import { MAX_SMALL_BATCH_COUNT } from "../../src/services/sync/compactBatches";
-import { pullBusiness } from "../../src/services/sync/runSync";
 import { DAY_MS, MINUTE_MS } from "../../src/utils/dates";
-import { connectDrive } from "../support/syncedPhones";
 import { listRecordIds } from "./checks";
 import {
   attemptSync,
   CLOCK_SKEWS_MS,
-  createDevice,
   injectDriveFault,
+  MAX_LISTING_LAG_MS,
   signInOwner,
 } from "./devices";
+import { backUpDevice, emptyDrive, joinDevice, restoreDevice } from "./recoveryEvents";
 import { performShopAction } from "./shopActions";
-
-export const MAX_LISTING_LAG_MS = 30 * MINUTE_MS;
-const MAX_DEVICE_COUNT = 4;
 
 export const workOffline = async (world, device) => {
   const { random } = world;
@@ -63,27 +58,6 @@ const uploadEmptyBatches = async ({ business, driveClock }, { context }) => {
   driveClock.advance(DAY_MS);
 };
 
-const emptyDrive = (world) => {
-  world.backend.clearFiles();
-  world.countEvent("emptiedDrives");
-};
-
-export const joinDevice = async (world) => {
-  if (world.devices.length === MAX_DEVICE_COUNT) return;
-  const device = await createDevice(world);
-  await connectDrive(device.context);
-  try {
-    await pullBusiness(device.context, { business: world.business });
-  } catch (error) {
-    if (error.code !== "BUSINESS_NOT_UPLOADED") throw error;
-    await device.context.database.close();
-    return;
-  }
-  device.context.device = await loadDeviceIdentity(device.context);
-  world.devices.push(device);
-  world.countEvent("joins");
-};
-
 const WEIGHTED_EVENTS = [
   [workOffline, 36],
   [attemptSync, 14],
@@ -97,6 +71,8 @@ const WEIGHTED_EVENTS = [
   [uploadEmptyBatches, 1],
   [emptyDrive, 1],
   [joinDevice, 2],
+  [backUpDevice, 2],
+  [restoreDevice, 1],
 ].flatMap(([event, weight]) => Array(weight).fill(event));
 
 export const runRandomEvent = (world) =>

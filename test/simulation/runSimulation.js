@@ -1,3 +1,7 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
 import { createSampleBusiness } from "../../dev/demoShop/createSampleBusiness";
 import { createStaff } from "../../src/services/staff/staff";
 import { findLocalBusiness } from "../../src/services/sync/businesses";
@@ -8,17 +12,19 @@ import { addSecondStore } from "../support/builders";
 import { SELLER_GSTIN } from "../support/createTestBusiness";
 import { connectDrive } from "../support/syncedPhones";
 import { verifyConvergence } from "./checks";
-import { createDevice, signInOwner, syncCompletely } from "./devices";
-import { joinDevice, MAX_LISTING_LAG_MS, runRandomEvent, workOffline } from "./events";
+import { createDevice, endListingLag, signInOwner, syncCompletely } from "./devices";
+import { runRandomEvent, workOffline } from "./events";
+import { backUpDevice, joinDevice } from "./recoveryEvents";
 
 const EVENT_COUNT = 80;
 const MAX_SETTLING_ROUND_COUNT = 8;
 
-const createWorld = (seed) => {
+const createWorld = async (seed) => {
   const driveClock = createFakeClock();
   const eventCounts = {};
   return {
     random: createSeededRandom(seed),
+    directory: await mkdtemp(path.join(tmpdir(), "kalaf-simulation-")),
     driveClock,
     backend: createFakeDriveBackend({ clock: driveClock }),
     devices: [],
@@ -41,12 +47,13 @@ const setUpBusiness = async (world) => {
   await syncCompletely(device);
   world.business = await findLocalBusiness(device.context);
   await joinDevice(world);
+  await backUpDevice(world, device);
 };
 
 /** Syncs every device without faults until each only checks its marker and lists files. */
-const settleDevices = async ({ backend, driveClock, devices }) => {
-  backend.setListingLagMs(0);
-  driveClock.advance(MAX_LISTING_LAG_MS);
+const settleDevices = async (world) => {
+  const { devices } = world;
+  endListingLag(world);
   for (let round = 0; round < MAX_SETTLING_ROUND_COUNT; round += 1) {
     for (const device of devices) await syncCompletely(device);
     const requests = devices.map(({ context }) => context.drive.requests.splice(0));
@@ -62,7 +69,7 @@ const settleDevices = async ({ backend, driveClock, devices }) => {
  * @returns {Promise<Record<string, number>>} How often each kind of event happened.
  */
 export const runSimulation = async (seed) => {
-  const world = createWorld(seed);
+  const world = await createWorld(seed);
   try {
     await setUpBusiness(world);
     for (let count = 0; count < EVENT_COUNT; count += 1) await runRandomEvent(world);
@@ -73,5 +80,6 @@ export const runSimulation = async (seed) => {
     throw new Error(`Simulation failed with seed ${seed}: ${error.message}`, { cause: error });
   } finally {
     for (const { context } of world.devices) await context.database.close();
+    await rm(world.directory, { recursive: true });
   }
 };
