@@ -1,4 +1,4 @@
-import { discardOrder, startOrder, takePhoto } from "../support/orderEntry";
+import { discardOrder, openSavedOrder, startOrder, takePhoto } from "../support/orderEntry";
 
 const GARMENT_NAMES = ["Shirt", "Shirt", "Shirt", "Saree"];
 
@@ -100,6 +100,21 @@ export const scenes = [
       await capture("start-over");
       await tap(t("newOrder.restored.resume"));
       await discardOrder(app);
+    },
+  },
+  {
+    name: "correction",
+    run: async (app) => {
+      const { t, tap, capture } = app;
+      await openSavedOrder(app, GARMENT_NAMES);
+      await tap(t("common.moreActions"));
+      await tap(t("orders.menu.correct"));
+      await capture();
+      await tap(t("common.decrease", { label: "Shirt" }));
+      await capture("correction-removal");
+      await tap(t("newOrder.removal.confirm", { garmentCount: 1 }));
+      await tap(t("common.save"));
+      await capture("correction-reason");
     },
   },
 ];

@@ -1,6 +1,7 @@
 // Steps on the New order screen, for the driver of appDriver.js.
 
 const PHONE_NUMBER = /\d{5} \d{5}/;
+const INVOICE_NUMBER = /^KL-\w+-\d+$/;
 
 /** From Home, opens New order for the first customer and taps each of `garmentNames`. */
 export const startOrder = async ({ t, tap }, garmentNames) => {
@@ -21,4 +22,22 @@ export const discardOrder = async ({ t, tap, waitForText }) => {
 export const takePhoto = async ({ t, tap, fill }, note) => {
   await tap(t("photos.capture"));
   await fill(t("common.note"), note);
+};
+
+/** As the owner, saves an order of `garmentNames` and opens its detail screen. */
+export const openSavedOrder = async (app, garmentNames) => {
+  const { page, t, tap, fill, waitForText, signIn } = app;
+  await startOrder(app, garmentNames);
+  await tap(t("newOrder.save"));
+  await waitForText(t("common.saved"));
+  const invoiceNo = await page
+    .getByText(INVOICE_NUMBER)
+    .filter({ visible: true })
+    .first()
+    .textContent();
+  await page.reload();
+  await signIn("owner");
+  await tap(t("orders.title"));
+  await fill(t("orders.search"), invoiceNo);
+  await tap(invoiceNo);
 };

@@ -8,11 +8,41 @@ import { useDiscardGuard } from "../../hooks/forms";
 import { useCreateOrder } from "../../hooks/orderEditor";
 import { useToday } from "../../hooks/services";
 import { convertToOrderInput, isDraftEmpty } from "../../services/drafts/orderDraft";
-import { ChipRow, ErrorBanner } from "../shared";
+import { Button, ChipRow, ErrorBanner } from "../shared";
 import CustomerSheet from "./CustomerSheet";
 import LeaveOrderSheet from "./LeaveOrderSheet";
 import { AdvanceChip, DiscountChip, DueDateChip, NoteChip } from "./TermChips";
 import TotalBar from "./TotalBar";
+import { useDraftCustomer } from "./useDraftCustomer";
+import { useRepeatOrder } from "./useRepeatOrder";
+
+// The repeat button is in the footer so that the tiles do not move when the first tap hides it.
+const OrderShortcuts = () => {
+  const { t } = useTranslation();
+  const repeatOrder = useRepeatOrder();
+  const lastOrderId = useDraftCustomer().data?.lastOrderId;
+  const hasLines = useEditor(({ draft }) => draft.lines.length > 0);
+
+  if (lastOrderId && !hasLines) {
+    return (
+      <Button
+        variant="secondary"
+        size="small"
+        icon="repeat"
+        label={t("newOrder.repeat.action")}
+        onPress={() => repeatOrder(lastOrderId)}
+      />
+    );
+  }
+  return (
+    <ChipRow>
+      <DueDateChip />
+      <DiscountChip />
+      <AdvanceChip />
+      <NoteChip />
+    </ChipRow>
+  );
+};
 
 const NewOrderFooter = () => {
   const { t } = useTranslation();
@@ -49,12 +79,7 @@ const NewOrderFooter = () => {
   return (
     <>
       {isFailureCurrent && <ErrorBanner error={failure.error} />}
-      <ChipRow>
-        <DueDateChip />
-        <DiscountChip />
-        <AdvanceChip />
-        <NoteChip />
-      </ChipRow>
+      <OrderShortcuts />
       <TotalBar label={t("newOrder.save")} onPress={saveOrder} />
     </>
   );

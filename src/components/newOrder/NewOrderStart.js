@@ -3,23 +3,19 @@ import { useTranslation } from "react-i18next";
 
 import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
 import { EMPTY_DRAFT, isDraftEmpty } from "../../services/drafts/orderDraft";
-import { Banner, Button, ConfirmDialog } from "../shared";
+import { Banner, ConfirmDialog } from "../shared";
 import CustomerSheet from "./CustomerSheet";
 import { useDraftCustomer } from "./useDraftCustomer";
 import { useRepeatOrder } from "./useRepeatOrder";
 
-/**
- * Starts the order that the route asks for. A restored draft is never replaced without a question.
- * While there are no lines, offers to repeat the customer's last order.
- */
+/** Starts the order that the route asks for. Replacing a restored draft needs a confirmation. */
 const NewOrderStart = ({ customerId = null, repeatOrderId }) => {
   const { t } = useTranslation();
   const { changeDraft, openSheet } = useEditorActions();
   const repeatOrder = useRepeatOrder();
   const customer = useDraftCustomer().data;
-  const [hasContent, hasLines, draftCustomerId] = useEditor(({ draft }) => [
+  const [hasContent, draftCustomerId] = useEditor(({ draft }) => [
     !isDraftEmpty(draft),
-    draft.lines.length > 0,
     draft.customerId,
   ]);
   const isOtherOrderRequested =
@@ -55,15 +51,6 @@ const NewOrderStart = ({ customerId = null, repeatOrderId }) => {
           message={t("newOrder.restored.notice")}
           actionLabel={t("newOrder.restored.startOver")}
           onAction={() => setIsConfirmingDiscard(true)}
-        />
-      )}
-      {!hasLines && Boolean(customer?.lastOrderId) && (
-        <Button
-          variant="secondary"
-          size="small"
-          icon="repeat"
-          label={t("newOrder.repeat.action")}
-          onPress={() => repeatOrder(customer.lastOrderId)}
         />
       )}
       <ConfirmDialog

@@ -87,7 +87,7 @@ const DamageCapture = ({ tagCodes, onSave, onUnsavedChange, onDone }) => {
         <View style={styles.preview}>
           <Image
             source={{ uri: capture.image.uri }}
-            alt={t("photos.title")}
+            accessibilityLabel={t("photos.title")}
             resizeMode="contain"
             style={StyleSheet.absoluteFill}
           />

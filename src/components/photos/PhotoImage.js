@@ -19,7 +19,7 @@ const PhotoImage = ({ photoId, isThumbnail }) => {
       {isAvailable && (
         <Image
           source={{ uri }}
-          alt={t("photos.title")}
+          accessibilityLabel={t("photos.title")}
           resizeMode={isThumbnail ? "cover" : "contain"}
           onError={() => setUnreadableUri(uri)}
           style={StyleSheet.absoluteFill}

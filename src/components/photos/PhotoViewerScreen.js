@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDeleteGarmentPhoto, useOrderPhotos } from "../../hooks/photos";
 import { usePermission } from "../../hooks/services";
+import { useSharePhoto } from "../../hooks/sharing";
 import { PERMISSIONS } from "../../services/permissions";
 import { EmptyState, IconButton, QueryState, Row, Screen, Text } from "../shared";
 import DeletePhotoDialog from "./DeletePhotoDialog";
@@ -33,12 +34,33 @@ const PhotoPager = ({ photos, index, onSelect }) => {
   );
 };
 
+const PhotoActions = ({ photoId, onDelete }) => {
+  const { t } = useTranslation();
+  const sharePhoto = useSharePhoto();
+  const canShare = usePermission(PERMISSIONS.serveCustomers);
+  const canDelete = usePermission(PERMISSIONS.amendRecords);
+
+  return (
+    <>
+      {canShare && (
+        <IconButton
+          icon="share-variant-outline"
+          label={t("photos.share")}
+          onPress={() => sharePhoto({ photoId })}
+        />
+      )}
+      {canDelete && (
+        <IconButton icon="trash-can-outline" label={t("photos.delete.action")} onPress={onDelete} />
+      )}
+    </>
+  );
+};
+
 const PhotoViewerScreen = ({ navigation, route }) => {
   const { orderId, photoId } = route.params;
   const { t } = useTranslation();
   const photosQuery = useOrderPhotos(orderId);
   const deletePhoto = useDeleteGarmentPhoto();
-  const canDelete = usePermission(PERMISSIONS.amendRecords);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const photo = photosQuery.data?.find(({ id }) => id === photoId);
 
@@ -54,14 +76,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
       leading="close"
       isScrollable={false}
       right={
-        photo &&
-        canDelete && (
-          <IconButton
-            icon="trash-can-outline"
-            label={t("photos.delete.action")}
-            onPress={() => setIsConfirmingDelete(true)}
-          />
-        )
+        photo && <PhotoActions photoId={photoId} onDelete={() => setIsConfirmingDelete(true)} />
       }
     >
       <QueryState query={photosQuery}>

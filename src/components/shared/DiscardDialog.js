@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDiscardRequest } from "../../hooks/forms";
@@ -7,6 +8,9 @@ import ConfirmDialog from "./ConfirmDialog";
 const DiscardDialog = () => {
   const { t } = useTranslation();
   const { discardChanges, clearRequest } = useDiscardRequest();
+
+  // The request refers to a screen of this session, so it must not outlive the session.
+  useEffect(() => clearRequest, [clearRequest]);
 
   return (
     <ConfirmDialog

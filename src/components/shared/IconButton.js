@@ -1,21 +1,26 @@
 import { StyleSheet, View } from "react-native";
 
+import { useExclusiveAction } from "../../hooks/exclusiveAction";
 import { colors, radii, shadows, TOUCH_TARGET } from "../../styles/theme";
 import Icon from "./Icon";
 import Touchable from "./Touchable";
 
-const IconButton = ({ icon, label, onPress, variant = "raised", tone = "neutral", isDisabled }) => (
-  <Touchable
-    label={label}
-    onPress={() => onPress()}
-    isDisabled={isDisabled}
-    style={[styles.target, isDisabled && styles.disabled]}
-  >
-    <View style={[styles.circle, styles[variant]]}>
-      <Icon name={icon} tone={variant === "filled" ? "inverse" : tone} />
-    </View>
-  </Touchable>
-);
+const IconButton = ({ icon, label, onPress, variant = "raised", tone = "neutral", isDisabled }) => {
+  const [runAction] = useExclusiveAction(onPress);
+
+  return (
+    <Touchable
+      label={label}
+      onPress={() => runAction()}
+      isDisabled={isDisabled}
+      style={[styles.target, isDisabled && styles.disabled]}
+    >
+      <View style={[styles.circle, styles[variant]]}>
+        <Icon name={icon} tone={variant === "filled" ? "inverse" : tone} />
+      </View>
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
   target: { width: TOUCH_TARGET, height: TOUCH_TARGET, padding: 2 },
