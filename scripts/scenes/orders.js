@@ -1,3 +1,5 @@
+import { completeFirstRun } from "../support/firstRun";
+
 const INVOICE_NUMBER = /KL-MG-\d+/;
 const TAG_CODE = /[2-9A-Z]{4} [2-9A-Z]{4}/;
 
@@ -78,6 +80,32 @@ export const scenes = [
       await captureSheet(app, "void", [t("orders.void.action")]);
     },
   },
+  {
+    name: "paid",
+    run: async (app) => {
+      const { tap, capture, waitForText, t } = app;
+      await openFilter(app, "ready");
+      await tap(new RegExp(`${t("orders.settlement.paid")}.*KL-MG`));
+      await captureSheet(app, "deliver", [t("orders.deliver.wholeOrder")]);
+      await tap(t("common.moreActions"));
+      await tap(t("orders.menu.cancel"));
+      await tap(t("orders.reasons.mistake"));
+      await tap(t("orders.menu.cancel"));
+      await waitForText(t("orders.refund.confirm"));
+      await capture("refund");
+      await tap(t("orders.later"));
+      await capture("detail-refundDue");
+    },
+  },
   { name: "cancelled", run: (app) => openFirstOrder(app, "cancelled") },
   { name: "workshop", role: "workshop", run: (app) => openFirstOrder(app, "inProgress") },
+  {
+    name: "empty",
+    isEmpty: true,
+    run: async (app) => {
+      await completeFirstRun(app);
+      await app.tap(app.t("orders.title"));
+      await app.capture();
+    },
+  },
 ];

@@ -1,3 +1,5 @@
+import { completeFirstRun } from "../support/firstRun";
+
 const TAG_CODE = /^[2-9A-Z]{4} [2-9A-Z]{4}$/;
 
 /** Reads the tag codes of the first order that is still at Received, and returns to Home. */
@@ -9,6 +11,12 @@ const readReceivedTagCodes = async ({ page, tap, waitForText, t }) => {
   await tap(t("common.back"));
   await tap(t("common.home"));
   return tagCodes;
+};
+
+/** Runs in the page, before the app: reports one camera and refuses access to it. */
+const denyCamera = () => {
+  navigator.mediaDevices.enumerateDevices = async () => [{ kind: "videoinput", label: "" }];
+  navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error("Permission denied"));
 };
 
 export const scenes = [
@@ -47,6 +55,18 @@ export const scenes = [
       await capture("marking-typed");
       await tap(t("scan.useCamera"));
       await capture();
+    },
+  },
+  {
+    name: "denied",
+    isEmpty: true,
+    run: async (app) => {
+      await app.page.addInitScript(denyCamera);
+      await app.page.reload();
+      await app.startEmpty();
+      await completeFirstRun(app);
+      await app.tap(app.t("scan.title"));
+      await app.capture();
     },
   },
 ];

@@ -27,14 +27,14 @@ describe("garment tracking", () => {
     await app.tap("Orders");
     await app.tap("KL-MG-1");
 
-    expect(await screen.findByRole("button", { name: "Deliver" })).toBeDisabled();
+    expect(await screen.findByRole("button", { name: "Deliver whole order" })).toBeDisabled();
     expect(screen.getByText("Pack 1 more garment to deliver the whole order")).toBeOnTheScreen();
 
     await app.tap("Mark washed");
     await app.tap("Mark pressed");
     await app.tap("Mark packed");
     await app.tap("Not now");
-    await app.tap("Deliver");
+    await app.tap("Deliver whole order");
     await app.tap("Mark delivered");
 
     expect(await screen.findByText("Delivered on 7 Jan, 10:00 am")).toBeOnTheScreen();
@@ -62,7 +62,7 @@ describe("garment tracking", () => {
 
     await app.tap("Scan");
     await app.scanCode(order.tagCodes[0]);
-    await app.tap("Deliver");
+    await app.tap("Deliver whole order");
     await app.tap("Record ₹212.40 and deliver");
 
     expect(await screen.findByText("Delivered on 7 Jan, 10:00 am")).toBeOnTheScreen();

@@ -25,7 +25,6 @@ const describeResult = (t, { outcome, garment, isOrderPacked }) => {
     invoiceNo,
     isOrderPacked ? t("scan.orderPacked") : t("orders.piece", { pieceNumber, tagCount }),
     garment.isExpress && t("common.express"),
-    formatPreferences(t, garment),
   ]
     .filter(Boolean)
     .join(" · ");
@@ -36,6 +35,7 @@ const ScanResultRow = ({ result, onMarkSkipped }) => {
   const navigation = useNavigation();
   const { outcome, garment, stage } = result;
   const { orderId, tagCode } = garment;
+  const instructions = [formatPreferences(t, garment), garment.note, garment.customerNotes];
 
   return (
     <>
@@ -46,10 +46,7 @@ const ScanResultRow = ({ result, onMarkSkipped }) => {
         onPress={() => navigation.navigate("OrderDetail", { orderId, tagCode })}
       />
       {outcome === "marked" && (
-        <NoteLine
-          text={[garment.note, garment.customerNotes].filter(Boolean).join(" · ")}
-          style={styles.attachment}
-        />
+        <NoteLine text={instructions.filter(Boolean).join(" · ")} style={styles.attachment} />
       )}
       {outcome === "skipped" && (
         <Button

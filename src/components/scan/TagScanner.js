@@ -17,6 +17,8 @@ const TagScanner = ({ mode, hint, isEnabled, isTorchOn, onScan }) => {
   const lastSeenAtRef = useRef(new Map());
 
   const handleCode = (code) => {
+    // A receipt has a UPI QR code beside its barcode, and the camera may read that first.
+    if (code.startsWith("upi://")) return;
     const key = `${mode}:${code}`;
     const now = clock.monotonicNow();
     const lastSeenAt = lastSeenAtRef.current.get(key) ?? -Infinity;

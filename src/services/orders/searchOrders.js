@@ -8,6 +8,8 @@ import { canServeCustomers, selectOrderPage } from "./orderPages";
 const MAX_SORTED_CUSTOMERS = 300;
 /** Any part of the series, then the sequence: "KL-MG-1042", "mg 1042", "#1042". */
 const INVOICE_NUMBER = /^#?(.*?)(\d+)$/;
+/** Letters alone are a name, or "k" would match every number that starts with "KL". */
+const PARTIAL_INVOICE_NUMBER = /[\d-]/;
 
 /** Returns the ids of the orders with this tag code or invoice number, current or replaced. */
 const findExactMatchIds = async (reader, text) => {
@@ -45,9 +47,15 @@ const findCustomerIds = async (reader, customerSearch) => {
 const EXACT_MATCH_IDS = "SELECT value FROM json_each($exactMatchIds)";
 const PARTIAL_NUMBER_IDS = `SELECT order_id FROM order_summaries INDEXED BY open_orders
   WHERE status = 'open' AND $code <> '' AND instr(replace(invoice_no, '-', ''), $code)`;
-const IS_OTHER_MATCH = `invoice_no IS NOT NULL AND order_id NOT IN (${EXACT_MATCH_IDS})`;
+// A plain equality would make SQLite walk the store's whole history in place of the matches.
+const IS_IN_STORE = "($searchStoreId IS NULL OR store_id = $searchStoreId)";
+const IS_OTHER_MATCH = `${IS_IN_STORE} AND invoice_no IS NOT NULL
+  AND order_id NOT IN (${EXACT_MATCH_IDS})`;
 
-const EXACT_MATCHES = { condition: `order_id IN (${EXACT_MATCH_IDS})`, sort: NEWEST_FIRST };
+const EXACT_MATCHES = {
+  condition: `${IS_IN_STORE} AND order_id IN (${EXACT_MATCH_IDS})`,
+  sort: NEWEST_FIRST,
+};
 const SPARSE_MATCHES = {
   condition: `${IS_OTHER_MATCH} AND order_id IN (
     ${PARTIAL_NUMBER_IDS} UNION ALL
@@ -75,8 +83,16 @@ export const searchOrders = async (reader, text, scope, cursor) => {
   };
   const exactMatchIds = await findExactMatchIds(reader, text);
   const customerIds = await findCustomerIds(reader, customerSearch);
-  const code = normalizeCode(text);
-  const parameters = { ...scope, ...customerSearch, exactMatchIds, customerIds, code };
+  const code = PARTIAL_INVOICE_NUMBER.test(convertToAsciiDigits(text)) ? normalizeCode(text) : "";
+  const parameters = {
+    ...scope,
+    ...customerSearch,
+    exactMatchIds,
+    customerIds,
+    code,
+    storeId: null,
+    searchStoreId: scope.storeId,
+  };
 
   const filter = customerIds.length > MAX_SORTED_CUSTOMERS ? DENSE_MATCHES : SPARSE_MATCHES;
   const page = await selectOrderPage(reader, filter, parameters, cursor);

@@ -143,6 +143,12 @@ describe("OrderDetailScreen", () => {
     expect(screen.getByText("Nothing due")).toBeOnTheScreen();
   });
 
+  it("should open the invoice for correction", async () => {
+    await openMenuItem("Correct invoice");
+
+    expect(await screen.findByRole("heading", { name: /^Correct/ })).toBeOnTheScreen();
+  });
+
   it("should let counter staff change the due date", async () => {
     const app = await openMenuItem("Change due date", "counter");
 

@@ -56,6 +56,16 @@ describe("ScanScreen", () => {
     expect(app.adapters.haptics.notifyError).toHaveBeenCalledTimes(1);
   });
 
+  it("should ignore the UPI QR code beside a receipt's barcode", async () => {
+    const app = await openScan();
+
+    await app.scanCode("upi://pay?pa=shop@bank&am=212.40");
+    await app.scanCode("7KQ4M2XD");
+    await screen.findByRole("heading", { name: "KL-MG-1" });
+
+    expect(app.adapters.haptics.notifyError).not.toHaveBeenCalled();
+  });
+
   it("should keep an unknown typed code for correction", async () => {
     const app = await openScan();
 
@@ -75,8 +85,8 @@ describe("ScanScreen", () => {
     await app.scanCode("7KQ4M2XD");
 
     expect(await screen.findByText("Shirt · Anita Rao")).toBeOnTheScreen();
-    expect(screen.getByText("KL-MG-1 · piece 1 of 1 · Light starch")).toBeOnTheScreen();
-    expect(screen.getByText("No bleach")).toBeOnTheScreen();
+    expect(screen.getByText("KL-MG-1 · piece 1 of 1")).toBeOnTheScreen();
+    expect(screen.getByText("Light starch · No bleach")).toBeOnTheScreen();
   });
 
   it("should count a tag held in view once", async () => {

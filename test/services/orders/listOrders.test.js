@@ -166,6 +166,10 @@ describe("listOrders", () => {
       ]);
     });
 
+    it("should keep a search by counter staff to their own store", async () => {
+      expect(await listNumbers(business.counter, { searchText: "anita" })).toEqual(["KL-MG-1"]);
+    });
+
     it("should list a customer's orders from every store", async () => {
       expect(await listNumbers(business.counter, { customerId: business.customer.id })).toEqual([
         "KL-IN-1",

@@ -6,6 +6,8 @@ import { StyleSheet, View } from "react-native";
 import { usePermission } from "../../../hooks/services";
 import { PERMISSIONS } from "../../../services/permissions";
 import { spacing } from "../../../styles/theme";
+import InvoiceActions from "../../invoices/InvoiceActions";
+import NotifyCustomerButton from "../../invoices/NotifyCustomerButton";
 import { IconButton, Screen } from "../../shared";
 import { ORDER_DIALOGS } from "../dialogs";
 import BalanceCard from "./BalanceCard";
@@ -40,11 +42,21 @@ const OrderDetail = ({ order, scannedTagCode }) => {
   const closeDialog = () => setDialog((current) => (current === dialog ? null : current));
   const { markStage, startDelivery } = useOrderCommands(order, openDialog);
 
+  // Once an order is delivered or cancelled, these matter more than its garments and go first.
+  const isOpen = order.status === "open";
+  const billingCards = canServeCustomers && (
+    <>
+      <BalanceCard order={order} onOpenPayments={() => openDialog("payments")} />
+      <OrderLinks order={order} onOpenHistory={() => openDialog("history")} />
+      {Boolean(order.invoiceNo) && <InvoiceActions orderId={order.orderId} />}
+    </>
+  );
+
   return (
     <Screen
       title={order.invoiceNo ?? t("orders.detail.openingBalance")}
       subtitle={
-        order.status === "open"
+        isOpen
           ? t("orders.detail.subtitle", { name: order.customerName, dueDate: order.dueDate })
           : order.customerName
       }
@@ -70,7 +82,11 @@ const OrderDetail = ({ order, scannedTagCode }) => {
         ListHeaderComponent={
           <View style={styles.section}>
             <OrderNotices order={order} />
-            {order.status === "open" && <ProgressCard order={order} onMarkStage={markStage} />}
+            {isOpen && <ProgressCard order={order} onMarkStage={markStage} />}
+            {Boolean(order.invoiceNo) && (
+              <NotifyCustomerButton orderId={order.orderId} size="small" />
+            )}
+            {!isOpen && billingCards}
           </View>
         }
         renderItem={({ item }) => (
@@ -83,14 +99,7 @@ const OrderDetail = ({ order, scannedTagCode }) => {
             onDeliver={() => startDelivery([item])}
           />
         )}
-        ListFooterComponent={
-          canServeCustomers ? (
-            <View style={styles.section}>
-              <BalanceCard order={order} onOpenPayments={() => openDialog("payments")} />
-              <OrderLinks order={order} onOpenHistory={() => openDialog("history")} />
-            </View>
-          ) : null
-        }
+        ListFooterComponent={<View style={styles.section}>{isOpen && billingCards}</View>}
       />
       {dialog && (
         <dialog.Component

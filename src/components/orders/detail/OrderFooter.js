@@ -10,7 +10,7 @@ export const hasFooterAction = ({ actions }) =>
 const OrderFooter = ({ order, onDeliver, onOpenDialog }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { orderId, garments, refundDuePaise } = order;
+  const { orderId, garments, balancePaise, refundDuePaise } = order;
   const { canDeliver, canTakePayment, canRefund } = order.actions;
   const unpackedCount = countGarmentsBefore(garments, "packed");
   const moneyVariant = canDeliver ? "secondary" : "primary";
@@ -20,6 +20,11 @@ const OrderFooter = ({ order, onDeliver, onOpenDialog }) => {
       {canDeliver && unpackedCount > 0 && (
         <Text variant="caption" tone="secondary" align="center">
           {t("orders.deliver.blocked", { count: unpackedCount })}
+        </Text>
+      )}
+      {canDeliver && canTakePayment && unpackedCount === 0 && (
+        <Text variant="smallStrong" tone="coral" align="center">
+          {t("orders.deliver.toCollect", { balancePaise })}
         </Text>
       )}
       <ButtonRow>
@@ -40,6 +45,7 @@ const OrderFooter = ({ order, onDeliver, onOpenDialog }) => {
         {canDeliver && (
           <Button
             label={t("orders.deliver.action")}
+            accessibilityLabel={t("orders.deliver.wholeOrder")}
             isDisabled={unpackedCount > 0}
             onPress={() => onDeliver(getPackedGarments(garments))}
           />

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useOrderHistory } from "../../../hooks/orders";
 import { getPreviousStage } from "../../../services/garments/stages";
 import { formatTagCode } from "../../../utils/tagCodes";
+import GarmentStickerButton from "../../printing/GarmentStickerButton";
 import { Button, ListCard, QueryState, Sheet } from "../../shared";
 import { formatGarmentTitle } from "../garmentNames";
 import HistoryRow from "./HistoryRow";
@@ -29,6 +30,7 @@ const GarmentSheet = ({ order, garment, onOpenDialog, onClose }) => {
         label={t("orders.garment.addPhoto")}
         onPress={openCamera}
       />
+      <GarmentStickerButton orderId={orderId} tagCode={tagCode} />
       {previousStage && (
         <Button
           variant="dangerText"
