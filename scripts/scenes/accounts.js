@@ -1,8 +1,13 @@
-const SIGNED_AMOUNT = /[+−]₹/;
-
 const openAccounts = async ({ tap, t }, controlKey) => {
   await tap(t("accounts.title"));
   await tap(t(controlKey));
+};
+
+export const addRent = async ({ tap, fill, t }, amount) => {
+  await tap(t("accounts.expense.add"));
+  await fill(t("common.amount"), amount);
+  await tap("Rent");
+  await tap(t("accounts.expense.save"));
 };
 
 const scrollToEnd = async ({ page }) => {
@@ -24,7 +29,8 @@ export const scenes = [
       await capture("tab");
       await scrollToEnd(app);
       await capture("tab-end");
-      await tap(SIGNED_AMOUNT);
+      await addRent(app, "4321");
+      await tap("−₹4,321");
       await capture("entry");
       await tap(t("accounts.void.action"));
       await capture("void");
@@ -82,14 +88,17 @@ export const scenes = [
       await capture("day-summary-end");
       await tap(t("common.done"));
 
-      await tap(t("accounts.drawer.close.action"));
+      const countAction = new RegExp(
+        `${t("accounts.drawer.open.action")}|${t("accounts.drawer.close.action")}`,
+      );
+      await tap(countAction);
       await fill(t("accounts.drawer.total"), "700");
       await capture("drawer-total");
       await tap(t("accounts.drawer.byBanknote"));
       await fill(t("accounts.drawer.banknotes", { valuePaise: 50000 }), "40");
       await fill(t("accounts.drawer.coins"), "37");
       await capture("drawer-banknotes");
-      await tap(t("accounts.drawer.close.action"));
+      await tap(countAction);
       await capture("drawer-difference");
     },
   },

@@ -1,5 +1,5 @@
 const LONG_NAME = "Sri Venkateswara Grand Residency and Convention Hall Pvt Ltd";
-const PHONE = "9000000001";
+const PHONE = "9000099999";
 const FORMATTED_PHONE = /\d{5} \d{5}/;
 
 export const openLargestDebtor = async ({ tap, t }) => {

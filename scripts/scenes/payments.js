@@ -14,7 +14,7 @@ export const scenes = [
       await tap(t("common.methods.card"));
       await capture("card");
       await tap(t("common.close"));
-      await tap(t("payments.deliverUnpaid.confirm"));
+      await tap(t("orders.deliver.wholeOrder"));
       await capture("delivery");
       await tap(t("payments.deliverUnpaid.action"));
       await capture("deliver-unpaid");

@@ -1,7 +1,6 @@
 import { countDrawer } from "../services/drawer/countDrawer";
 import { getDaySummary } from "../services/drawer/daySummary";
 import { getDrawer } from "../services/drawer/drawerState";
-import { setStartingBalance } from "../services/transfers/startingBalances";
 import { useServiceMutation, useServiceQuery } from "./services";
 
 export const useDrawer = (storeId) => useServiceQuery("drawer", getDrawer, { storeId });
@@ -9,5 +8,3 @@ export const useDrawer = (storeId) => useServiceQuery("drawer", getDrawer, { sto
 export const useDaySummary = (input) => useServiceQuery("daySummary", getDaySummary, input);
 
 export const useCountDrawer = () => useServiceMutation(countDrawer);
-
-export const useSetStartingBalance = () => useServiceMutation(setStartingBalance);

@@ -9,6 +9,7 @@ import {
   ActionGrid,
   ActionTile,
   AmountRow,
+  Banner,
   Card,
   ListCard,
   ListRow,
@@ -19,7 +20,6 @@ import {
 } from "../shared";
 import BalanceCard from "./BalanceCard";
 import { EXPENSE_APPEARANCE, TRANSFER_APPEARANCE } from "./describeDocument";
-import NegativeDrawerBanner from "./NegativeDrawerBanner";
 import TodaysRegister from "./TodaysRegister";
 
 const RECORD_LINKS = [
@@ -93,7 +93,13 @@ const StoreAccounts = ({ initialStoreId }) => {
       <QueryState query={balancesQuery}>
         {(balances) => <BalanceCard drawer={drawer} balances={balances} />}
       </QueryState>
-      {drawer.cashPaise < 0 && <NegativeDrawerBanner drawer={drawer} />}
+      {drawer.cashPaise < 0 && (
+        <Banner
+          tone="warning"
+          message={t("accounts.negativeDrawer")}
+          onPress={() => navigation.navigate("StartingBalances")}
+        />
+      )}
       <AccountActions drawer={drawer} />
     </>
   );

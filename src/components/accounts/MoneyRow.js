@@ -3,6 +3,17 @@ import { StyleSheet, View } from "react-native";
 import { spacing, TOUCH_TARGET } from "../../styles/theme";
 import { IconTile, Text, Touchable } from "../shared";
 
+/** Wraps between parts, so that an invoice number never breaks at a hyphen. */
+const DetailLine = ({ parts }) => (
+  <View style={styles.details}>
+    {parts.map((part, index) => (
+      <Text key={index} variant="caption" tone="secondary" numberOfLines={2} style={styles.detail}>
+        {index < parts.length - 1 ? `${part} ·` : part}
+      </Text>
+    ))}
+  </View>
+);
+
 /** The dense row of every Accounts list. `details` are joined into the second line. */
 const MoneyRow = ({
   icon,
@@ -25,9 +36,7 @@ const MoneyRow = ({
         <Text variant="smallStrong" tone={isStruckOut ? "muted" : "default"} numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" tone="secondary" numberOfLines={3}>
-          {details.filter(Boolean).join(" · ")}
-        </Text>
+        <DetailLine parts={details.filter(Boolean)} />
         {Boolean(note) && (
           <Text variant="caption" tone="secondary" numberOfLines={2}>
             {note}
@@ -62,6 +71,8 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   texts: { flex: 1 },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: 3 },
+  detail: { maxWidth: "100%" },
   values: { alignItems: "flex-end" },
   struckOut: { textDecorationLine: "line-through" },
 });

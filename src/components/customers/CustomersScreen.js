@@ -1,7 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCustomers } from "../../hooks/customers";
+import { usePermission } from "../../hooks/services";
+import { PERMISSIONS } from "../../services/permissions";
 import { Button, ChoiceChips, EmptyState, PagedList, Screen, SearchField } from "../shared";
 import CustomerRow from "./CustomerRow";
 
@@ -13,6 +16,8 @@ const EMPTY_ICONS = {
 
 const EmptyCustomerList = ({ filter, searchText, onAdd }) => {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canImport = usePermission(PERMISSIONS.manageBusiness);
 
   if (searchText.trim() !== "") {
     return (
@@ -27,13 +32,22 @@ const EmptyCustomerList = ({ filter, searchText, onAdd }) => {
     );
   }
   return (
-    <EmptyState
-      icon={EMPTY_ICONS[filter]}
-      title={t(`customers.empty.${filter}.title`)}
-      message={t(`customers.empty.${filter}.message`)}
-      actionLabel={filter === "active" && t("customers.empty.active.action")}
-      onAction={onAdd}
-    />
+    <>
+      <EmptyState
+        icon={EMPTY_ICONS[filter]}
+        title={t(`customers.empty.${filter}.title`)}
+        message={t(`customers.empty.${filter}.message`)}
+        actionLabel={filter === "active" && t("customers.empty.active.action")}
+        onAction={onAdd}
+      />
+      {filter === "active" && canImport && (
+        <Button
+          variant="text"
+          label={t("customers.empty.active.import")}
+          onPress={() => navigation.navigate("CustomerImport")}
+        />
+      )}
+    </>
   );
 };
 

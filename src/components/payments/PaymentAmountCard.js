@@ -13,20 +13,25 @@ const PaymentAmountCard = ({ control, balancePaise, remainingPaise }) => {
   const { t, i18n } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
 
-  const validate = (text) => {
+  const getAmountError = (text) => {
     const { value, errorCode } = parseAmount(text);
     if (errorCode) return t(`errors.${errorCode}`);
-    return value <= balancePaise || t("errors.PAYMENT_EXCEEDS_BALANCE", { balancePaise });
+    return value > balancePaise ? t("errors.PAYMENT_EXCEEDS_BALANCE", { balancePaise }) : undefined;
   };
   const {
     field: { value: text, onChange },
     fieldState: { error },
-  } = useController({ control, name: "amount", rules: { validate } });
+  } = useController({
+    control,
+    name: "amount",
+    rules: { validate: getAmountError, deps: ["tendered"] },
+  });
   const { fontFamily, fontSize, lineHeight } = getFontStyle(textVariants.hero, i18n.language);
 
-  const caption = error ? (
+  const errorMessage = getAmountError(text) ?? error?.message;
+  const caption = errorMessage ? (
     <Text variant="small" tone="error" align="center" role="alert">
-      {error.message}
+      {errorMessage}
     </Text>
   ) : (
     <Text variant="small" tone={remainingPaise > 0 ? "coral" : "secondary"} align="center">

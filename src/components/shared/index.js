@@ -2,7 +2,6 @@ export { default as ActionGrid } from "./ActionGrid";
 export { default as ActionTile } from "./ActionTile";
 export { default as AmountField } from "./AmountField";
 export { default as AmountRow } from "./AmountRow";
-export { default as AmountSheet } from "./AmountSheet";
 export { default as Avatar } from "./Avatar";
 export { default as Badge } from "./Badge";
 export { default as Banner } from "./Banner";

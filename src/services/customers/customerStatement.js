@@ -11,7 +11,6 @@ import { getCustomerRow } from "./customerRows";
  * @property {"invoice" | "credit_note" | "opening_balance" | "payment" | "refund" | "write_off"
  *   | "round_off"} kind
  * @property {string} orderId
- * @property {string} [paymentId] Of a payment, refund or write-off.
  * @property {string[]} numbers The credit note's number, or the numbers of the invoices concerned.
  * @property {?string} method
  * @property {number} amountPaise Positive when it raises what the customer owes.
@@ -54,7 +53,6 @@ const buildPaymentRows = (payments) => {
     {
       ...shared,
       id: sourceId,
-      paymentId: sourceId,
       kind,
       method,
       amountPaise: sumSigned("amountPaise"),
@@ -84,6 +82,8 @@ const listSettlements = async (reader, customerId) => {
   return [...groups.values()].flatMap(buildPaymentRows);
 };
 
+const isCharge = ({ kind }) => kind === "invoice" || kind === "opening_balance";
+
 const addRunningBalances = (rows) => {
   let balancePaise = 0;
   return rows.map((row) => {
@@ -94,7 +94,8 @@ const addRunningBalances = (rows) => {
 
 /**
  * Returns a customer's account over all stores, oldest first. Voided payments are left out. Up to
- * today, `closingPaise` is what the customer owes less any refund due to them.
+ * today, `closingPaise` is what the customer owes less any refund due to them. `creditedPaise` is
+ * net of refunds.
  * @param {{ customerId: string, fromDate?: string, toDate?: string }} input Inclusive dates.
  * @returns {Promise<{ customer: object, fromDate: ?string, toDate: ?string, openingPaise: number,
  *   chargedPaise: number, creditedPaise: number, closingPaise: number, rows: StatementRow[] }>}
@@ -113,8 +114,8 @@ export const getCustomerStatement = (context, { customerId, fromDate = null, toD
     );
     const earlierRows = history.filter((row) => row.businessDate < bounds.fromDate);
     const openingPaise = sumBy(earlierRows, (row) => row.amountPaise);
-    const chargedPaise = sumBy(rows, (row) => Math.max(row.amountPaise, 0));
-    const creditedPaise = sumBy(rows, (row) => Math.max(-row.amountPaise, 0));
+    const chargedPaise = sumBy(rows, (row) => (isCharge(row) ? row.amountPaise : 0));
+    const creditedPaise = sumBy(rows, (row) => (isCharge(row) ? 0 : -row.amountPaise));
     const closingPaise = openingPaise + chargedPaise - creditedPaise;
     return {
       customer,
