@@ -64,9 +64,9 @@ const buildDocumentTable = async (context, input) => {
   };
 };
 
-const isLongPeriod = ({ days, totals }) =>
-  totals.invoiceCount + totals.creditNoteCount > MAX_PDF_ROW_COUNT ||
-  days.some((day) => countDays(days[0].businessDate, day.businessDate) >= MAX_ITEMIZED_DAY_COUNT);
+const isLongPeriod = ({ fromDate, toDate }, { totals }) =>
+  countDays(fromDate, toDate) >= MAX_ITEMIZED_DAY_COUNT ||
+  totals.invoiceCount + totals.creditNoteCount > MAX_PDF_ROW_COUNT;
 
 export const buildSalesLayout = async (context, input) => {
   if (input.format === "csv") {
@@ -76,7 +76,7 @@ export const buildSalesLayout = async (context, input) => {
   }
 
   const report = await getSalesReport(context, input);
-  const table = isLongPeriod(report)
+  const table = isLongPeriod(input, report)
     ? buildDayTable(report)
     : await buildDocumentTable(context, input);
   return {
