@@ -17,7 +17,8 @@ import { listSalesDocuments } from "../services/reports/salesDocuments";
 import { getTaxReport } from "../services/reports/taxReport";
 import { getTrialBalance } from "../services/reports/trialBalance";
 import { usePeriod } from "./period";
-import { useServiceMutation, useServicePages, useServiceQuery } from "./services";
+import { useProgressMutation } from "./progress";
+import { useServicePages, useServiceQuery } from "./services";
 
 /** Keeps the layout still while another period or store loads. */
 const KEEP_PREVIOUS = { placeholderData: keepPreviousData };
@@ -62,16 +63,8 @@ export const useReportFilter = ({ periodName = "month", fromDate, toDate, storeI
   return { filter, setPeriod, setStoreId };
 };
 
-/** `progress` runs from 0 to 1 while `isPending`. A failure is shown as a toast. */
+/** A failure is shown as a toast. */
 export const useShareReport = () => {
   const { showErrorToast } = useToast();
-  const [progress, setProgress] = useState(0);
-  const { mutate, isPending } = useServiceMutation(shareReport, {
-    onError: (error) => showErrorToast(error),
-  });
-  const startExport = (input) => {
-    setProgress(0);
-    mutate({ ...input, onProgress: setProgress });
-  };
-  return { startExport, isPending, progress };
+  return useProgressMutation(shareReport, { onError: (error) => showErrorToast(error) });
 };

@@ -7,8 +7,8 @@ import { Button, ButtonRow, ProgressBar, Text } from "../shared";
 
 const ExportBar = ({ reportName, filter }) => {
   const { t } = useTranslation();
-  const { startExport, isPending, progress } = useShareReport();
-  const exportReport = (format) => startExport({ ...filter, reportName, format });
+  const { mutate: shareReport, isPending, progress } = useShareReport();
+  const exportReport = (format) => shareReport({ ...filter, reportName, format });
 
   if (isPending) {
     return (

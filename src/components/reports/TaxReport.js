@@ -6,7 +6,7 @@ import { formatPercent } from "../../utils/decimal";
 import { AmountRow, ListCard, QueryState, SectionTitle, Text } from "../shared";
 import AccountRow from "./AccountRow";
 import Gstr1Section from "./Gstr1Section";
-import TaxTable, { listTaxFigures } from "./TaxTable";
+import TaxTable, { listTaxParts } from "./TaxTable";
 import TotalCard from "./TotalCard";
 
 const PayableSection = ({ report, filter }) => {
@@ -48,7 +48,11 @@ const TaxReport = ({ filter }) => {
       {(report) => (
         <>
           <TotalCard label={t("reports.tax.charged")} amountPaise={report.totals.taxPaise}>
-            {listTaxFigures(t, report.totals, report.stateTaxName).map((figure) => (
+            <AmountRow
+              label={t("reports.tax.taxableValue")}
+              amountPaise={report.totals.taxablePaise}
+            />
+            {listTaxParts(t, report.totals, report.stateTaxName).map((figure) => (
               <AmountRow key={figure.label} {...figure} />
             ))}
           </TotalCard>

@@ -5,15 +5,15 @@ import { spacing } from "../../styles/theme";
 import { AmountRow, ListCard, SectionTitle } from "../shared";
 import FigureColumns from "./FigureColumns";
 
-/** Returns a row's taxable value and those parts of its GST that are not zero. */
-export const listTaxFigures = (t, row, stateTaxName) => [
-  { label: t("reports.tax.taxableValue"), amountPaise: row.taxablePaise },
-  ...[
+/** Returns a row's three parts of GST, or none if its tax is not split. */
+export const listTaxParts = (t, row, stateTaxName) => {
+  const parts = [
     { label: t("reports.tax.cgst"), amountPaise: row.cgstPaise },
     { label: stateTaxName, amountPaise: row.sgstPaise },
     { label: t("reports.tax.igst"), amountPaise: row.igstPaise },
-  ].filter((figure) => figure.amountPaise !== 0),
-];
+  ];
+  return parts.some((part) => part.amountPaise !== 0) ? parts : [];
+};
 
 /** One table of the tax report under its title. Without rows it draws nothing. */
 const TaxTable = ({ rows, getLabel, stateTaxName, ...titleProps }) => {
@@ -31,7 +31,12 @@ const TaxTable = ({ rows, getLabel, stateTaxName, ...titleProps }) => {
               value={t("reports.tax.amount", { taxPaise: row.taxPaise })}
               emphasis="strong"
             />
-            <FigureColumns figures={listTaxFigures(t, row, stateTaxName)} />
+            <AmountRow
+              label={t("reports.tax.taxableValue")}
+              amountPaise={row.taxablePaise}
+              tone="secondary"
+            />
+            <FigureColumns figures={listTaxParts(t, row, stateTaxName)} />
           </View>
         ))}
       </ListCard>

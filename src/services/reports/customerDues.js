@@ -31,6 +31,19 @@ const SELECT_ORDER_BALANCES = `
     WHERE business_date > $toDate AND ${IN_STORE} AND account_id = '${ACCOUNT_IDS.receivables}'
   ) GROUP BY order_id HAVING sum(balance_paise) <> 0`;
 
+const SELECT_DUES = `
+  WITH unsettled AS (
+    SELECT customer_id, balance.balance_paise,
+           max(CAST(($dayEndMs - created_at) / ${DAY_MS} AS INTEGER), 0) age_days
+    FROM (${SELECT_ORDER_BALANCES}) balance CROSS JOIN order_summaries USING (order_id)
+  )
+  SELECT dues.*, name, phone FROM (
+    SELECT customer_id, ${AGE_BUCKETS.map(selectBucket).join(", ")},
+           sum(min(balance_paise, 0)) overpaid_paise, sum(balance_paise) balance_paise
+    FROM unsettled GROUP BY customer_id
+  ) dues CROSS JOIN customers ON customers.id = customer_id
+  ORDER BY balance_paise DESC, name`;
+
 /**
  * Returns what each customer owed at the end of `toDate` (default today), the largest balance
  * first. A row has `customerId`, `name`, `phone` and the `DUES_FIELDS`: the age buckets and the
@@ -38,22 +51,15 @@ const SELECT_ORDER_BALANCES = `
  * @param {import("./scope").ReportInput} [input]
  * @returns {Promise<{ rows: object[], totals: object }>}
  */
-export const getCustomerDues = (context, input = {}) =>
-  runReport(context, input, async (reader, { storeId }) => {
-    const toDate = input.toDate ?? reader.today;
-    const rows = await reader.all(
-      `WITH unsettled AS (
-         SELECT customer_id, balance.balance_paise,
-                max(CAST(($dayEndMs - created_at) / ${DAY_MS} AS INTEGER), 0) age_days
-         FROM (${SELECT_ORDER_BALANCES}) balance CROSS JOIN order_summaries USING (order_id)
-       )
-       SELECT dues.*, name, phone FROM (
-         SELECT customer_id, ${AGE_BUCKETS.map(selectBucket).join(", ")},
-                sum(min(balance_paise, 0)) overpaid_paise, sum(balance_paise) balance_paise
-         FROM unsettled GROUP BY customer_id
-       ) dues CROSS JOIN customers ON customers.id = customer_id
-       ORDER BY balance_paise DESC, name`,
-      { toDate, storeId, dayEndMs: getDayStartMs(toDate) + DAY_MS - 1 },
-    );
-    return { rows, totals: sumFields(rows, DUES_FIELDS) };
-  });
+export const getCustomerDues = async (context, input = {}) => {
+  const { database } = context;
+  const today = await runReport(context, input, (reader) => reader.today);
+  const toDate = input.toDate ?? today;
+  const dayEndMs = getDayStartMs(toDate) + DAY_MS - 1;
+  // A past date reads every entry since, which must not hold up the queue.
+  const read = toDate < today ? database.readConcurrently : database.read;
+  const rows = await read((reader) =>
+    reader.all(SELECT_DUES, { toDate, dayEndMs, storeId: input.storeId }),
+  );
+  return { rows, totals: sumFields(rows, DUES_FIELDS) };
+};

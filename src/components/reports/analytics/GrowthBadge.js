@@ -12,10 +12,10 @@ const DIRECTIONS = {
 
 const GrowthBadge = ({ month, growthPercent, isIncomplete }) => {
   const { t } = useTranslation();
-  const { formatShortMonth } = useFormat();
+  const { formatMonthName } = useFormat();
   const values = {
     percent: growthPercent === null ? "—" : `${Math.abs(growthPercent)}%`,
-    month: formatShortMonth(addMonths(month, -1)),
+    month: formatMonthName(addMonths(month, -1)),
   };
   const label = t("reports.analytics.growth", values);
   if (!growthPercent) return <Badge tone="neutral" label={label} />;

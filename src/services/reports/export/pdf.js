@@ -13,17 +13,33 @@ export const MAX_PDF_ROW_COUNT = 2500;
 
 /** Tables with more columns are set smaller, so that amounts in crores fit across A4. */
 const MAX_FULL_SIZE_COLUMN_COUNT = 6;
+/** A table of up to this many rows stays on one page. */
+const MAX_UNBROKEN_ROW_COUNT = 8;
 
 const STYLES = css`
+  @page {
+    @bottom-right {
+      content: "Page " counter(page) " of " counter(pages);
+      font-size: 8pt;
+    }
+  }
+  td {
+    padding-top: 0.3rem;
+    padding-bottom: 0.3rem;
+  }
+  .unbroken {
+    break-inside: avoid;
+  }
   td:not(.number, .nowrap) {
     white-space: pre-line;
   }
-  .wide td,
-  .wide th {
+  .compact td,
+  .compact th {
     padding-right: 0.35rem;
     padding-left: 0.35rem;
     font-size: 0.84rem;
   }
+  .note,
   .total {
     break-before: avoid;
   }
@@ -39,7 +55,9 @@ const renderRows = ({ columns, rows, totals }) => {
     const cells = ["Total", ...formatCells(columns.slice(1), totals, "formatForPdf")];
     tableRows.push({ cells, emphasis: "total" });
   }
-  return html`<div class="${columns.length > MAX_FULL_SIZE_COLUMN_COUNT && "wide"}">
+  const sizeClass = columns.length > MAX_FULL_SIZE_COLUMN_COUNT && "compact";
+  const breakClass = rows.length <= MAX_UNBROKEN_ROW_COUNT && "unbroken";
+  return html`<div class="${sizeClass} ${breakClass}">
     ${renderTable({ columns, rows: tableRows })}
   </div>`;
 };

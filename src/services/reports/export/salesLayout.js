@@ -57,7 +57,7 @@ const buildDocumentTable = async (context, input) => {
     rows: documents.map(({ buyerName, ...document }) => ({
       ...document,
       particulars: document.isCreditNote
-        ? `${buyerName} (credit note for ${document.invoiceNo})`
+        ? `${buyerName}\nCredit note for ${document.invoiceNo}`
         : buyerName,
     })),
     totals: sumFields(documents, AMOUNT_FIELDS),
