@@ -105,13 +105,13 @@ describe("Analytics", () => {
 
     await expectText("April revenue");
     await expectText("Hotel Lakeview");
-    expect(screen.getByLabelText("Down 0.4% on Mar")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Down 0.4% on March")).toBeOnTheScreen();
   });
 
   it("should show a dash for the month after one without revenue", async () => {
     await openReports("Analytics", "March 2027: ₹3,500");
 
-    await expectText("— on Feb");
+    await expectText("— on February");
     await expectText("₹1,500");
   });
 
