@@ -57,12 +57,10 @@ const renderLines = ({ lines, gst }) => {
 };
 
 const renderUpi = ({ link, caption, upiId }) =>
-  html`<div class="code">
+  html`<div class="upi">
+    <p class="strong">${caption}</p>
+    <p class="secondary">${upiId}</p>
     ${renderCodeSvg(encodeQrCode(link), "qr-code")}
-    <div>
-      <p class="strong">${caption}</p>
-      <p class="secondary">${upiId}</p>
-    </div>
   </div>`;
 
 const renderAmountRow = ({ label, value, role }) =>

@@ -61,7 +61,7 @@ export const getInvoiceRecords = async (reader, input) => {
     lines: await listOrderLines(reader, document.revisionId),
     payments: await reader.all(
       `SELECT kind, method, amount_paise, business_date FROM current_payments
-       WHERE order_id = ? AND amount_paise > 0 ORDER BY created_at`,
+       WHERE order_id = ? AND amount_paise > 0 ORDER BY created_at, is_advance DESC`,
       [order.orderId],
     ),
     photos: await reader.all(

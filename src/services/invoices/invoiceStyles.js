@@ -66,17 +66,14 @@ export const INVOICE_STYLES = css`
     background: ${tones.coral.tint};
     color: ${colors.owed};
   }
-  .code {
-    display: flex;
-    align-items: center;
-    gap: 0.4rem;
-    margin-top: 0.6rem;
+  .upi {
+    margin-top: 1.1rem;
   }
   .qr-code {
-    flex: none;
+    display: block;
     width: 30mm;
     height: 30mm;
-    margin-left: -2.5mm;
+    margin: 0 0 -2.5mm -2.5mm;
   }
   .barcode {
     display: block;

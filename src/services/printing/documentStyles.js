@@ -1,11 +1,21 @@
 import { colors, palette } from "../../styles/theme";
 import { css } from "./html";
 
+// Older web views ignore page margin boxes and print no page numbers.
+const PAGE_NUMBER = css`
+  @bottom-right {
+    content: counter(page) " / " counter(pages);
+    color: ${colors.textSecondary};
+    font: 7pt sans-serif;
+  }
+`;
+
 /** The style sheet of every printed page. Lengths are in rem, so they scale with the page's font. */
 export const buildDocumentStyles = ({ widthPt, heightPt, marginPt, fontSizePt }) => css`
   @page {
     size: ${widthPt}pt ${heightPt}pt;
     margin: ${marginPt}pt;
+    ${marginPt > 0 && PAGE_NUMBER}
   }
   * {
     box-sizing: border-box;

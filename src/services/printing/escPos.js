@@ -5,8 +5,8 @@ import { encodeBarcode, encodeQrCode } from "./codes";
 import { cacheRasterizer, convertToPrinterText } from "./printerText";
 
 /**
- * @typedef {object} ReceiptBlock One of: `{ text }`, `{ isRule }`, `{ barcode }`, `{ qrCode }`.
- * @property {string} [text] Wraps to the paper; "" is an empty line.
+ * @typedef {object} ReceiptBlock `RULE`, `EMPTY_LINE`, `{ barcode }`, `{ qrCode }`, or text:
+ * @property {string} text Wraps to the paper.
  * @property {string[]} [values] ASCII amounts, set to the right of `text`.
  * @property {number[]} [valueWidths] Column widths in characters, to align several blocks.
  * @property {boolean} [isCentered] Applies to text without `values`.
@@ -15,17 +15,19 @@ import { cacheRasterizer, convertToPrinterText } from "./printerText";
  * @property {boolean} [isTall]
  */
 export const RULE = { isRule: true };
-export const EMPTY_LINE = { text: "" };
+export const EMPTY_LINE = { isEmpty: true };
 
 const RASTER_COMMAND = [0x1d, 0x76, 0x30, 0x00];
 /** Low-cost printers have a small buffer, so a raster is sent in bands. */
 const BAND_ROW_COUNT = 72;
-const BARCODE_HEIGHT_DOTS = 72;
+const BARCODE_HEIGHT_DOTS = 66;
+const BARCODE_GAP_DOTS = 6;
 const MAX_BAR_WIDTH_DOTS = 3;
 const MAX_QR_MODULE_DOTS = 6;
 const FONT_SIZE_DOTS = 24;
 const TALL_FONT_SIZE_DOTS = 34;
 const INDENT_COLUMN_COUNT = 2;
+const INDENT_DOTS = 24;
 /** Brings the last line past the tear bar of a printer that has no cutter. */
 const FEED_LINE_COUNT = 4;
 
@@ -37,13 +39,22 @@ const writeBitmap = (encoder, bitmap) => {
   }
 };
 
-/** Codes are rasters because many printers have no barcode or QR command. */
-const drawCode = ({ barcode, qrCode }, { widthDots }) => {
-  const matrix = barcode ? encodeBarcode(barcode) : encodeQrCode(qrCode);
-  const maxScale = barcode ? MAX_BAR_WIDTH_DOTS : MAX_QR_MODULE_DOTS;
-  const scaleX = Math.min(Math.floor(widthDots / matrix.width), maxScale);
-  const leftDots = Math.floor((widthDots - matrix.width * scaleX) / 2);
-  return createBitmap(matrix, { scaleX, scaleY: barcode ? BARCODE_HEIGHT_DOTS : scaleX, leftDots });
+const centerCode = (matrix, maxModuleDots, { widthDots }) => {
+  const scaleX = Math.min(Math.floor(widthDots / matrix.width), maxModuleDots);
+  return { scaleX, scaleY: scaleX, leftDots: Math.floor((widthDots - matrix.width * scaleX) / 2) };
+};
+
+// Codes are rasters because many printers have no barcode or QR command.
+const drawQrCode = (text, paper) => {
+  const matrix = encodeQrCode(text);
+  return createBitmap(matrix, centerCode(matrix, MAX_QR_MODULE_DOTS, paper));
+};
+
+const drawBarcode = (text, paper) => {
+  const matrix = encodeBarcode(text);
+  const position = centerCode(matrix, MAX_BAR_WIDTH_DOTS, paper);
+  const bars = createBitmap(matrix, { ...position, scaleY: BARCODE_HEIGHT_DOTS });
+  return [...bars, ...Array(BARCODE_GAP_DOTS).fill(new Uint8Array(bars[0].length))];
 };
 
 const writeText = (encoder, text, block) => {
@@ -69,14 +80,17 @@ const writeText = (encoder, text, block) => {
 const writeTextBlock = async (encoder, block, { paper, renderText }) => {
   const text = convertToPrinterText(block.text);
   if (text === null) {
+    const indentDots = block.isIndented ? INDENT_DOTS : 0;
     const bitmap = await renderText({
       text: block.text,
-      widthDots: paper.widthDots,
+      widthDots: paper.widthDots - indentDots,
       fontSizeDots: block.isTall ? TALL_FONT_SIZE_DOTS : FONT_SIZE_DOTS,
       isBold: block.isBold,
       isCentered: block.isCentered,
     });
-    writeBitmap(encoder, bitmap);
+    const indent = new Uint8Array(indentDots / 8);
+    const rows = bitmap.map((row) => concatenateBytes([indent, row]));
+    writeBitmap(encoder, rows);
   }
   if (text !== null || block.values) writeText(encoder, text ?? "", block);
 };
@@ -89,7 +103,9 @@ const encodeSlip = async (blocks, { paper, renderText }) => {
   }).initialize();
   for (const block of blocks) {
     if (block.isRule) encoder.line("-".repeat(paper.columnCount));
-    else if (block.barcode || block.qrCode) writeBitmap(encoder, drawCode(block, paper));
+    else if (block.isEmpty) encoder.newline();
+    else if (block.barcode) writeBitmap(encoder, drawBarcode(block.barcode, paper));
+    else if (block.qrCode) writeBitmap(encoder, drawQrCode(block.qrCode, paper));
     else await writeTextBlock(encoder, block, { paper, renderText });
   }
   return encoder.cut("partial").encode();
