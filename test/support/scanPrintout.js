@@ -1,10 +1,14 @@
 import { readFileSync } from "node:fs";
+import { TextDecoder } from "node:util";
 
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
 
 import { listDarkRuns } from "../fakes/printing/printouts";
 
 const BYTES_PER_PIXEL = 4;
+
+// The phone presets install a UTF-8 TextDecoder, and zxing-wasm also needs UTF-16.
+globalThis.TextDecoder = TextDecoder;
 
 // Without the local binary, zxing-wasm downloads it.
 prepareZXingModule({

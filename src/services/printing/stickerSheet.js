@@ -35,6 +35,9 @@ const STYLES = css`
     font-size: 1.25rem;
     font-weight: 700;
   }
+  .sticker p:nth-child(4) {
+    font-size: 0.85rem;
+  }
   .sticker p :first-child {
     overflow: hidden;
     text-overflow: ellipsis;

@@ -5,19 +5,16 @@ import { cacheRasterizer, convertToPrinterText } from "./printerText";
 const LEFT_DOTS = 12;
 const RIGHT_DOTS = 388;
 const SETUP_COMMANDS = ["SIZE 50 mm,25 mm", "GAP 2 mm,0 mm", "DIRECTION 1"];
-/** The printer's built-in fonts, largest first. */
-const FONTS = [
-  { name: "3", widthDots: 16, heightDots: 24 },
-  { name: "2", widthDots: 12, heightDots: 20 },
-  { name: "1", widthDots: 8, heightDots: 12 },
-];
-const [LARGE_FONT, MEDIUM_FONT, SMALL_FONT] = FONTS;
-/** The position of each of a sticker's rows. `fontSizeDots` applies to rasters. */
+const LARGE_FONT = { name: "3", widthDots: 16, heightDots: 24 };
+const MEDIUM_FONT = { name: "2", widthDots: 12, heightDots: 20 };
+const SMALL_FONT = { name: "1", widthDots: 8, heightDots: 12 };
+const DETAIL_ROW = { heightDots: 23, fonts: [MEDIUM_FONT, SMALL_FONT], fontSizeDots: 16 };
+/** A sticker's rows. `fonts` are the printer's own, largest first; `fontSizeDots` is for rasters. */
 const ROW_LAYOUTS = [
-  { y: 4, heightDots: 32, fontSizeDots: 22 },
-  { y: 36, heightDots: 23, fontSizeDots: 16 },
-  { y: 59, heightDots: 23, fontSizeDots: 16 },
-  { y: 82, heightDots: 23, fontSizeDots: 16 },
+  { y: 4, heightDots: 32, fonts: [LARGE_FONT, MEDIUM_FONT], fontSizeDots: 22 },
+  { y: 36, ...DETAIL_ROW },
+  { y: 59, ...DETAIL_ROW },
+  { y: 82, ...DETAIL_ROW },
 ];
 
 const encodeAscii = (text) => new TextEncoder().encode(text);
@@ -38,10 +35,7 @@ const encodeText = (text, font, { x, y, heightDots }) => {
 /** Sets `text` in the largest font that fits the box, and truncates it if none does. */
 const encodeFittedText = (text, box) => {
   const font =
-    FONTS.find(
-      ({ widthDots, heightDots }) =>
-        heightDots <= box.heightDots && text.length * widthDots <= box.widthDots,
-    ) ?? SMALL_FONT;
+    box.fonts.find(({ widthDots }) => text.length * widthDots <= box.widthDots) ?? box.fonts.at(-1);
   return encodeText(text.slice(0, Math.floor(box.widthDots / font.widthDots)), font, box);
 };
 

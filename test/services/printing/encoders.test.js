@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { encodeEscPos } from "../../../src/services/printing/escPos";
 import { html } from "../../../src/services/printing/html";
