@@ -5,7 +5,7 @@ import { sendInvoice, shareInvoicePdf } from "../services/invoices/outputInvoice
 import { PERMISSIONS } from "../services/permissions";
 import { sendMessage } from "../services/sharing/messages";
 import { getDuesReminder, getOrderReminder } from "../services/sharing/reminders";
-import { shareFile, sharePdf } from "../services/sharing/shareFiles";
+import { shareFile } from "../services/sharing/shareFiles";
 import { sharePhoto } from "../services/sharing/sharePhoto";
 import { shareStatementPdf } from "../services/sharing/shareStatement";
 import { usePermission, useServiceCall, useServiceQuery } from "./services";
@@ -24,8 +24,6 @@ export const useShareAction = (service) => {
     }
   };
 };
-
-export const useSharePdf = () => useShareAction(sharePdf);
 
 export const useShareFile = () => useShareAction(shareFile);
 

@@ -25,7 +25,7 @@ const decodeCapture = (base64, widthDots) => {
 };
 
 // Sizes are divided by the pixel ratio, so that one pixel of the capture is one printer dot.
-const TextCanvas = ({ request, onCapture }) => {
+const TextCanvas = ({ request, onCapture, onError }) => {
   const viewRef = useRef(null);
   const { text, widthDots, fontSizeDots, isBold, isCentered, isSingleLine } = request;
   const fontSize = fontSizeDots / PixelRatio.get();
@@ -39,7 +39,7 @@ const TextCanvas = ({ request, onCapture }) => {
   // The native view is mounted after the layout event. Only renderInContext draws off screen on iOS.
   const captureText = () =>
     requestAnimationFrame(() =>
-      onCapture(captureRef(viewRef, { result: "base64", useRenderInContext: true })),
+      captureRef(viewRef, { result: "base64", useRenderInContext: true }).then(onCapture, onError),
     );
 
   return (
@@ -74,14 +74,14 @@ export const createRasterizer = () => {
 
   const Host = () => {
     const job = useStore(store, (state) => state.job);
-    return job && <TextCanvas key={job.id} request={job.request} onCapture={job.onCapture} />;
+    return job && <TextCanvas key={job.id} {...job} />;
   };
 
   const renderText = (request) =>
     enqueue(async () => {
       jobCount += 1;
-      const capture = new Promise((onCapture) => {
-        store.setState({ job: { id: jobCount, request, onCapture } });
+      const capture = new Promise((onCapture, onError) => {
+        store.setState({ job: { id: jobCount, request, onCapture, onError } });
       });
       const base64 = await capture.finally(() => store.setState({ job: null }));
       return decodeCapture(base64, request.widthDots);

@@ -11,9 +11,9 @@ const AMOUNT_ROW_PROPS = {
   settled: { emphasis: "highlight", tone: "success" },
 };
 
-const Caption = ({ parts, ...textProps }) => (
+const Caption = ({ parts, separator = " · ", ...textProps }) => (
   <Text variant="caption" tone="secondary" {...textProps}>
-    {parts.join(" · ")}
+    {parts.join(separator)}
   </Text>
 );
 
@@ -50,7 +50,7 @@ const InvoiceCard = ({ content }) => {
         {seller.name}
       </Text>
       <Caption parts={[seller.storeName, content.title]} align="center" />
-      {seller.lines.length > 0 && <Caption parts={seller.lines} align="center" />}
+      {seller.lines.length > 0 && <Caption parts={seller.lines} separator={"\n"} align="center" />}
       {notices.length > 0 && (
         <View style={styles.section}>
           <Banner tone={stamp ? "error" : "neutral"} title={stamp} message={notices.join("\n")} />
@@ -59,7 +59,7 @@ const InvoiceCard = ({ content }) => {
       <Rule />
       <Pair text={content.number} variant="smallStrong" value={content.date} />
       <Pair text={buyer.name} value={pickup?.dueText} />
-      {buyer.hasGstin && <Caption parts={buyer.lines} />}
+      {buyer.hasGstin && <Caption parts={buyer.lines} separator={"\n"} />}
       <Rule />
       <InvoiceLines lines={content.lines} />
       <Rule />
@@ -73,7 +73,7 @@ const InvoiceCard = ({ content }) => {
         />
       )}
       {footerLines.length > 0 && (
-        <Caption parts={footerLines} align="center" style={styles.section} />
+        <Caption parts={footerLines} separator={"\n"} align="center" style={styles.section} />
       )}
     </Card>
   );

@@ -99,7 +99,7 @@ const PrinterSettingsScreen = () => {
 };
 
 const styles = StyleSheet.create({
-  printerCard: { gap: spacing.sm, paddingTop: spacing.xs },
+  printerCard: { gap: spacing.md, paddingTop: spacing.xs },
 });
 
 export default PrinterSettingsScreen;
