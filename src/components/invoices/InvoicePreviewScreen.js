@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useExclusiveAction } from "../../hooks/exclusiveAction";
 import { useInvoiceContent } from "../../hooks/invoices";
@@ -10,6 +10,9 @@ import InvoiceActions from "./InvoiceActions";
 import InvoiceCard from "./InvoiceCard";
 import OtherDocuments from "./OtherDocuments";
 
+/** In a window shorter than this, in dp, actions below the invoice would be out of sight. */
+const SHORT_WINDOW_HEIGHT = 740;
+
 const InvoicePreviewScreen = ({ navigation, route }) => {
   const { isNew, ...selection } = route.params;
   const { orderId } = selection;
@@ -17,6 +20,7 @@ const InvoicePreviewScreen = ({ navigation, route }) => {
   const contentQuery = useInvoiceContent(selection);
   const shareInvoicePdf = useShareInvoicePdf();
   const [sharePdf, isSharing] = useExclusiveAction(() => shareInvoicePdf(selection));
+  const isWindowShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   usePrintOnSave({ orderId, isNew });
 
   return (
@@ -60,8 +64,9 @@ const InvoicePreviewScreen = ({ navigation, route }) => {
       <QueryState query={contentQuery}>
         {(content) => (
           <>
+            {isWindowShort && <InvoiceActions {...selection} />}
             <InvoiceCard content={content} />
-            <InvoiceActions {...selection} />
+            {!isWindowShort && <InvoiceActions {...selection} />}
             <OtherDocuments
               documents={content.otherDocuments}
               onOpen={(document) => navigation.push("InvoicePreview", { orderId, ...document })}

@@ -3,6 +3,7 @@ import { listOrderLines } from "../orders/orderLines";
 import { getOrderSummary } from "../orders/orderSummaries";
 import { RuleError } from "../RuleError";
 
+/** Must choose as `reconcilePostings` does, so that a credit note shows what the ledger reversed. */
 const findCause = (revision, revisions) =>
   revisions
     .filter((other) => other.isVoid || compareBy("createdAt", "deviceId")(other, revision) > 0)

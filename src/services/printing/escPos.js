@@ -30,6 +30,8 @@ const INDENT_COLUMN_COUNT = 2;
 const INDENT_DOTS = 24;
 /** Brings the last line past the tear bar of a printer that has no cutter. */
 const FEED_LINE_COUNT = 4;
+/** Encoding yields to the event loop, so that hundreds of stickers do not block touches. */
+const SLIPS_PER_TASK = 10;
 
 // The encoder's image() takes RGBA pixels, 32 times the data of these packed rows.
 const writeBitmap = (encoder, bitmap) => {
@@ -120,6 +122,9 @@ const encodeSlip = async (blocks, { paper, renderText }) => {
 export const encodeEscPos = async (slips, { paper, rasterizer }) => {
   const renderText = cacheRasterizer(rasterizer);
   const parts = [];
-  for (const blocks of slips) parts.push(await encodeSlip(blocks, { paper, renderText }));
+  for (const blocks of slips) {
+    parts.push(await encodeSlip(blocks, { paper, renderText }));
+    if (parts.length % SLIPS_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve));
+  }
   return concatenateBytes(parts);
 };
