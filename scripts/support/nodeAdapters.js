@@ -1,5 +1,5 @@
 import { createHash } from "node:crypto";
-import { rm } from "node:fs/promises";
+import { appendFile, open, rm } from "node:fs/promises";
 import path from "node:path";
 import { Database } from "node-sqlite3-wasm";
 
@@ -40,7 +40,21 @@ const createConnection = (filePath) => {
   };
 };
 
-/** Returns the SQLite adapter for Node: files in `directory`, or in memory without one. */
+/** Returns up to `length` bytes of a file, from `offset`. */
+export const readFileRange = async (filePath, offset, length) => {
+  const handle = await open(filePath);
+  try {
+    const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, offset);
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await handle.close();
+  }
+};
+
+/**
+ * Returns the SQLite adapter for Node. Without `directory` its databases are in memory, and the
+ * file methods, which backups use, are unavailable.
+ */
 export const createNodeSqlite = (directory) => ({
   supportsConcurrentReads: false,
   openConnection: async (name) =>
@@ -48,6 +62,10 @@ export const createNodeSqlite = (directory) => ({
   deleteDatabase: async (name) => {
     if (directory) await rm(path.join(directory, name), { force: true });
   },
+  getFilePath: (name) => path.join(directory, name),
+  readFileRange: (name, offset, length) =>
+    readFileRange(path.join(directory, name), offset, length),
+  appendToFile: (name, bytes) => appendFile(path.join(directory, name), bytes),
 });
 
 const digest = async (data) => createHash("sha256").update(data).digest("hex");

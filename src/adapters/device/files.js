@@ -1,4 +1,4 @@
-import { Directory, File, Paths } from "expo-file-system";
+import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 const getFile = (path) => new File(Paths.document, path);
 
@@ -11,6 +11,18 @@ const prepareDestination = (path) => {
   const file = getFile(path);
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
+};
+
+/** Returns up to `length` bytes of an expo-file-system File, from `offset`. */
+export const readFileRange = (file, offset, length) => {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    if (offset >= handle.size) return new Uint8Array(0);
+    handle.offset = offset;
+    return handle.readBytes(Math.min(length, handle.size - offset));
+  } finally {
+    handle.close();
+  }
 };
 
 /** Paths are relative to the document directory, whose location changes when iOS updates the app. */

@@ -1,6 +1,7 @@
-import { openDatabaseAsync } from "expo-sqlite";
+import { File, Paths } from "expo-file-system";
+import { defaultDatabaseDirectory, openDatabaseAsync } from "expo-sqlite";
 
-import { files } from "./files";
+import { files, readFileRange } from "./files";
 
 const DATABASE_DIRECTORY = "SQLite";
 const MAX_CACHED_STATEMENT_COUNT = 200;
@@ -67,6 +68,11 @@ export const sqlite = {
     }
     return connection;
   },
+
+  getFilePath: (name) => `${defaultDatabaseDirectory}/${name}`,
+  appendToFile: (name, bytes) => files.appendBytes(`${DATABASE_DIRECTORY}/${name}`, bytes),
+  readFileRange: async (name, offset, length) =>
+    readFileRange(new File(Paths.document, DATABASE_DIRECTORY, name), offset, length),
 
   // expo-sqlite's deleteDatabaseAsync rejects a missing file and leaves the WAL files behind.
   deleteDatabase: async (name) => {

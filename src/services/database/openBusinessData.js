@@ -1,14 +1,14 @@
 import { loadDeviceIdentity } from "./deviceIdentity";
+import { getDatabaseName, getLiveGeneration } from "./generations";
 import { openDatabase } from "./openDatabase";
-
-export const DATABASE_NAME = "kalaf.db";
 
 /**
  * Opens the live database on launch.
  * @returns {Promise<{ database: object, device: { id: string, code: string } }>}
  */
 export const openBusinessData = async (adapters) => {
-  const database = await openDatabase(adapters.sqlite, DATABASE_NAME);
+  const name = getDatabaseName(await getLiveGeneration(adapters));
+  const database = await openDatabase(adapters.sqlite, name);
   const device = await loadDeviceIdentity({ ...adapters, database });
   return { database, device };
 };
