@@ -51,6 +51,7 @@ export const scenes = [
         dayCount: 30,
         storeCount: 3,
         customerCount: 600,
+        growthFactor: 1,
         drawerDayCount: 1,
         seed: 1,
       });

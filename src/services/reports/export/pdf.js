@@ -39,7 +39,6 @@ const STYLES = css`
     padding-left: 0.35rem;
     font-size: 0.84rem;
   }
-  .note,
   .total {
     break-before: avoid;
   }
@@ -56,17 +55,18 @@ const renderRows = ({ columns, rows, totals }) => {
     tableRows.push({ cells, emphasis: "total" });
   }
   const sizeClass = columns.length > MAX_FULL_SIZE_COLUMN_COUNT && "compact";
-  const breakClass = rows.length <= MAX_UNBROKEN_ROW_COUNT && "unbroken";
-  return html`<div class="${sizeClass} ${breakClass}">
-    ${renderTable({ columns, rows: tableRows })}
-  </div>`;
+  return html`<div class="${sizeClass}">${renderTable({ columns, rows: tableRows })}</div>`;
 };
 
-const renderSection = (table) => [
-  table.title && html`<h2>${table.title}</h2>`,
-  table.rows && renderRows(table),
-  table.note && html`<p class="note">${table.note}</p>`,
-];
+const renderSection = (table) => {
+  const breakClass = table.rows?.length <= MAX_UNBROKEN_ROW_COUNT && "unbroken";
+  const parts = [
+    table.title && html`<h2>${table.title}</h2>`,
+    table.rows && renderRows(table),
+    table.note && html`<p class="note">${table.note}</p>`,
+  ];
+  return html`<section class="${breakClass}">${parts}</section>`;
+};
 
 /**
  * Returns a report as an A4 HTML document.
