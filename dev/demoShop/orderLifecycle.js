@@ -1,6 +1,7 @@
 // One order's way through the shop: each step calls a service and schedules the next one.
 import { deliverGarments } from "../../src/services/garments/deliverGarments";
 import { moveGarments, stepGarmentBack } from "../../src/services/garments/moveGarments";
+import { selectGarments } from "../../src/services/garments/stageEvents";
 import { STAGES } from "../../src/services/garments/stages";
 import { cancelOrder, correctInvoice } from "../../src/services/orders/amendOrder";
 import { createOrder } from "../../src/services/orders/createOrder";
@@ -116,7 +117,8 @@ export const takeOrder = async (shop, store, orderIndex) => {
     const correction = { orderId, discountBasisPoints: 1500, reason: "Discount was promised" };
     order = await correctInvoice(owner, { ...input, ...correction });
   }
-  const tagCodes = input.lines.flatMap((line) => line.tagCodes);
+  const garments = await owner.database.read((reader) => selectGarments(reader, orderId));
+  const tagCodes = garments.map((garment) => garment.tagCode);
   const { balancePaise } = order;
   const job = { owner, counter, incident, orderId, dueDate, tagCodes, balancePaise };
   if (incident === "cancellation") await cancelAndRefund(shop, job);

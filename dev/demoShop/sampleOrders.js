@@ -1,6 +1,5 @@
 import { createCustomer } from "../../src/services/customers/saveCustomer";
 import { addDays } from "../../src/utils/dates";
-import { generateTagCode } from "../../src/utils/tagCodes";
 import { buildSampleCustomer, TRADE_CUSTOMERS } from "./sampleCustomers";
 
 const SERVICE_SHARES = { "Dry clean": 9, "Wash & iron": 6, Press: 3, "By kg": 2, Dyeing: 1 };
@@ -27,11 +26,10 @@ const drawCustomerId = async ({ counter, random, customerIds, customerCount, pro
 
 const drawLine = ({ random, catalog, serviceIds }) => {
   const serviceId = serviceIds[random.pickItem(WEIGHTED_SERVICES)];
-  const drawTagCodes = (length) => Array.from({ length }, () => generateTagCode(random));
   if (serviceId === serviceIds["By kg"]) {
     const quantityThousandths = random.getInteger(15, 70) * 100;
     const pieceCount = random.getInteger(6, 20);
-    return { serviceId, quantityThousandths, pieceCount, tagCodes: drawTagCodes(1) };
+    return { serviceId, quantityThousandths, pieceCount };
   }
   const garmentType = pickPopularItem(random, catalog.garmentTypes.slice(0, 7));
   const quantity = pickPopularItem(random, [1, 2, 3, 4]);
@@ -40,7 +38,6 @@ const drawLine = ({ random, catalog, serviceIds }) => {
     garmentTypeId: garmentType.id,
     quantityThousandths: quantity * 1000,
     note: random.getBoolean(0.06) ? random.pickItem(LINE_NOTES) : "",
-    tagCodes: drawTagCodes(quantity * garmentType.pieceCount),
   };
 };
 
