@@ -103,6 +103,8 @@ export const scenes = [
     await app.tap(app.t("customerImport.groups.refusedRows.title"));
     await app.capture("import-refused");
     await app.tap(app.t("customerImport.add", { count: 3 }));
+    await app.waitForText(app.t("customerImport.added", { count: 3 }));
     await app.capture("import-finished");
+    await app.tap(app.t("customerImport.seeCustomers"));
   }),
 ];

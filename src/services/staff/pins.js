@@ -11,9 +11,9 @@ export const PIN_LENGTH = 4;
 const PIN_PATTERN = new RegExp(`^\\d{${PIN_LENGTH}}$`);
 
 /** Returns the four digits of a new PIN. */
-export const validatePin = (text, field = "pin") => {
+const validatePin = (text) => {
   const pin = normalizeCode(text);
-  if (!PIN_PATTERN.test(pin)) throw new RuleError("PIN_INVALID", {}, field);
+  if (!PIN_PATTERN.test(pin)) throw new RuleError("PIN_INVALID", {}, "pin");
   return pin;
 };
 
