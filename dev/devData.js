@@ -1,12 +1,15 @@
 import { reloadAppAsync } from "expo";
+import { Platform } from "react-native";
 
 import { getBusiness } from "../src/services/business/getBusiness";
 import { openBusinessData } from "../src/services/database/openBusinessData";
+import { generateDemoShop } from "./demoShop/generateDemoShop";
+import { bulkLoadSqlite } from "./standIns/device/bulkLoadSqlite";
 
 const RESET_REQUEST_KEY = "dev.isResetRequested";
 
 /** Runs `work(context)` on the database. App must not be mounted, as it holds its own connection. */
-export const withBusinessData = async (adapters, work) => {
+const withBusinessData = async (adapters, work) => {
   const businessData = await openBusinessData(adapters);
   try {
     return await work({ ...adapters, ...businessData });
@@ -17,6 +20,13 @@ export const withBusinessData = async (adapters, work) => {
 
 export const hasBusiness = async (adapters) =>
   Boolean(await withBusinessData(adapters, getBusiness));
+
+export const writeDemoShop = (adapters, onProgress) => {
+  const sqlite = Platform.OS === "web" ? bulkLoadSqlite : adapters.sqlite;
+  return withBusinessData({ ...adapters, sqlite }, (context) =>
+    generateDemoShop(context, { onProgress }),
+  );
+};
 
 /** An open database cannot be deleted, so this reloads and leaves the work to `applyReset`. */
 export const requestReset = async ({ storage }) => {

@@ -17,6 +17,8 @@ import { runScript } from "./support/commandLine";
 import { startDevServer } from "./support/devServer";
 
 const SCENE_DIRECTORY = path.join(__dirname, "scenes");
+const SPINNER_SELECTOR = '[role="progressbar"]:not([aria-valuenow]):visible';
+const SPINNER_TIMEOUT_MS = 8000;
 const ANIMATION_DURATION_MS = 450;
 
 const { values: options } = parseArgs({
@@ -51,6 +53,12 @@ const listFeatures = () => fs.readdirSync(SCENE_DIRECTORY).map((name) => path.pa
 const runScene = async (browser, app, scene) => {
   const getOutputPath = (fileName) => path.resolve(options.output, `${scene.feature}-${fileName}`);
   const capture = async (name = scene.name) => {
+    // A scene may show a busy state on purpose, so a spinner that stays is captured as it is.
+    await app.page
+      .locator(SPINNER_SELECTOR)
+      .first()
+      .waitFor({ state: "hidden", timeout: SPINNER_TIMEOUT_MS })
+      .catch(() => {});
     await app.page.waitForTimeout(ANIMATION_DURATION_MS);
     await app.page.screenshot({ path: getOutputPath(`${name}.png`) });
     console.log(getOutputPath(`${name}.png`));

@@ -4,8 +4,7 @@ import { StyleSheet, View } from "react-native";
 import Logo from "../../src/components/app/Logo";
 import { Button, ProgressBar, Screen, Text } from "../../src/components/shared";
 import { spacing } from "../../src/styles/theme";
-import { generateDemoShop } from "../demoShop/generateDemoShop";
-import { withBusinessData } from "../devData";
+import { writeDemoShop } from "../devData";
 import TestLoginList from "./TestLoginList";
 
 const StartScreen = ({ adapters, onStart }) => {
@@ -14,9 +13,7 @@ const StartScreen = ({ adapters, onStart }) => {
 
   const openDemoShop = async () => {
     setProgress(0);
-    await withBusinessData(adapters, (context) =>
-      generateDemoShop(context, { onProgress: setProgress }),
-    );
+    await writeDemoShop(adapters, setProgress);
     onStart();
   };
 

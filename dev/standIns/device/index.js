@@ -10,11 +10,20 @@ import { createBrowserFiles } from "./browserFiles";
 
 const skipFeedback = async () => {};
 
+// File access is slow in a browser, so SQLite keeps its cache and temporary files in memory.
+const openBrowserConnection = async (name) => {
+  const connection = await openCachingConnection(name);
+  await connection.execAsync(
+    "PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000",
+  );
+  return connection;
+};
+
 const createBrowserStandIns = async () => ({
   // The browser's SQLite has no WAL mode and allows one connection a database.
   sqlite: {
     supportsConcurrentReads: false,
-    openConnection: openCachingConnection,
+    openConnection: openBrowserConnection,
     deleteDatabase: deleteDatabaseAsync,
   },
   files: createBrowserFiles(),
