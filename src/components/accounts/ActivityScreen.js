@@ -26,16 +26,16 @@ const KIND_APPEARANCE = {
 const ActivityRow = ({ action, onPress }) => {
   const { t } = useTranslation();
   const { formatDateTime } = useFormat();
-  const { kind, document, staffName, approverName, amountPaise, previousAmountPaise } = action;
+  const { kind, document, reason, staffName, approverName, amountPaise, previousAmountPaise } =
+    action;
   const { title, label } = describeDocument(t, document);
   const isStepBack = kind === "step_back";
 
   const subject = [
     title,
-    document.sourceType !== "invoice" && label,
+    (kind === "void" || !document.orderId) && label,
     document.invoiceNo,
     isStepBack && t("accounts.activity.backTo", { stage: t(`common.stages.${action.stage}`) }),
-    action.reason && t("accounts.activity.quotedReason", { reason: action.reason }),
   ];
   const author = t(approverName ? "accounts.activity.approvedAuthor" : "accounts.activity.author", {
     staffName,
@@ -48,7 +48,7 @@ const ActivityRow = ({ action, onPress }) => {
       {...KIND_APPEARANCE[kind]}
       title={t(`accounts.activity.kinds.${kind}`)}
       details={subject}
-      note={author}
+      notes={[reason && t("accounts.activity.quotedReason", { reason }), author]}
       value={!isStepBack && formatPaiseCompact(amountPaise)}
       valueCaption={
         kind === "correction" && t("accounts.activity.previousAmount", { previousAmountPaise })

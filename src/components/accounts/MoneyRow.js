@@ -1,7 +1,9 @@
 import { StyleSheet, View } from "react-native";
 
 import { spacing, TOUCH_TARGET } from "../../styles/theme";
-import { IconTile, Text, Touchable } from "../shared";
+import { IconTile, Row, Text, Touchable } from "../shared";
+
+const ICON_SIZE = 36;
 
 /** Wraps between parts, so that an invoice number never breaks at a hyphen. */
 const DetailLine = ({ parts }) => (
@@ -14,13 +16,13 @@ const DetailLine = ({ parts }) => (
   </View>
 );
 
-/** The dense row of every Accounts list. `details` are joined into the second line. */
+/** The dense row of every Accounts list. `details` share a line; each of `notes` has its own. */
 const MoneyRow = ({
   icon,
   tone,
   title,
   details,
-  note,
+  notes = [],
   value,
   valueTone,
   valueCaption,
@@ -31,45 +33,42 @@ const MoneyRow = ({
 
   return (
     <Container onPress={onPress} style={styles.row}>
-      <IconTile icon={icon} tone={isStruckOut ? "neutral" : tone} size={36} />
-      <View style={styles.texts}>
-        <Text variant="smallStrong" tone={isStruckOut ? "muted" : "default"} numberOfLines={1}>
-          {title}
-        </Text>
-        <DetailLine parts={details.filter(Boolean)} />
-        {Boolean(note) && (
-          <Text variant="caption" tone="secondary" numberOfLines={2}>
-            {note}
+      <Row>
+        <IconTile icon={icon} tone={isStruckOut ? "neutral" : tone} size={ICON_SIZE} />
+        <View style={styles.texts}>
+          <Text variant="smallStrong" tone={isStruckOut ? "muted" : "default"} numberOfLines={1}>
+            {title}
           </Text>
-        )}
-      </View>
-      <View style={styles.values}>
-        <Text
-          variant="bodyStrong"
-          tone={isStruckOut ? "muted" : valueTone}
-          isTabular
-          style={isStruckOut && styles.struckOut}
-        >
-          {value}
-        </Text>
-        {Boolean(valueCaption) && (
-          <Text variant="caption" tone="secondary" isTabular>
-            {valueCaption}
+          <DetailLine parts={details.filter(Boolean)} />
+        </View>
+        <View style={styles.values}>
+          <Text
+            variant="bodyStrong"
+            tone={isStruckOut ? "muted" : valueTone}
+            isTabular
+            style={isStruckOut && styles.struckOut}
+          >
+            {value}
           </Text>
-        )}
-      </View>
+          {Boolean(valueCaption) && (
+            <Text variant="caption" tone="secondary" isTabular>
+              {valueCaption}
+            </Text>
+          )}
+        </View>
+      </Row>
+      {notes.filter(Boolean).map((note) => (
+        <Text key={note} variant="caption" tone="secondary" numberOfLines={2} style={styles.note}>
+          {note}
+        </Text>
+      ))}
     </Container>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-    minHeight: TOUCH_TARGET,
-    paddingVertical: 6,
-  },
+  row: { justifyContent: "center", minHeight: TOUCH_TARGET, paddingVertical: 6 },
+  note: { marginLeft: ICON_SIZE + spacing.md },
   texts: { flex: 1 },
   details: { flexDirection: "row", flexWrap: "wrap", columnGap: 3 },
   detail: { maxWidth: "100%" },

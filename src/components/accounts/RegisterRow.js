@@ -36,7 +36,7 @@ const RegisterRow = ({ row, hasCashBalance, onPress }) => {
     <MoneyRow
       {...description}
       details={details}
-      note={isStruckOut ? row.changeReason : row.note}
+      notes={[isStruckOut ? row.changeReason : row.note]}
       value={`${movedPaise > 0 ? "+" : ""}${formatPaiseCompact(movedPaise)}`}
       valueTone={getValueTone(row.sourceType, movedPaise)}
       valueCaption={isStruckOut ? t(`accounts.documents.statuses.${row.status}`) : cashBalance}

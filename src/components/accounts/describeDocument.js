@@ -15,7 +15,10 @@ const describePayment = (t, { customerName, kind, method, isAdvance }) => {
   const labelKey = isAdvance ? "advance" : kind;
   return {
     title: customerName,
-    label: t(`accounts.documents.${labelKey}`, { method: t(`common.methods.${method}`) }),
+    label: t(`accounts.documents.${labelKey}`, {
+      method: t(`common.methods.${method}`),
+      context: method,
+    }),
     icon: kind === "refund" ? "cash-refund" : PAYMENT_METHOD_ICONS[method],
     tone: kind === "refund" ? "coral" : "success",
   };

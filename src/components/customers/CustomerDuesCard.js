@@ -31,10 +31,9 @@ const CustomerDuesCard = ({ customer }) => {
         )}
         {owedPaise > 0 && (
           <ButtonRow>
-            <DuesReminderButton customerId={customerId} size="small" />
+            <DuesReminderButton customerId={customerId} size="small" icon={null} />
             <Button
               variant="secondary"
-              icon="cash"
               size="small"
               label={t("payments.title")}
               onPress={() => navigation.navigate("TakePayment", { customerId })}

@@ -82,12 +82,14 @@ const CustomersScreen = ({ navigation }) => {
         </>
       }
       overlay={
-        <Button
-          isFloating
-          icon="plus"
-          label={t("customers.add")}
-          onPress={() => navigation.navigate("CustomerForm")}
-        />
+        customersQuery.rows.length > 0 && (
+          <Button
+            isFloating
+            icon="plus"
+            label={t("customers.add")}
+            onPress={() => navigation.navigate("CustomerForm")}
+          />
+        )
       }
     >
       <PagedList
