@@ -1,20 +1,12 @@
 import { NavigationContext, NavigationRouteContext } from "@react-navigation/native";
 import { useContext, useEffect, useLayoutEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  Animated,
-  Easing,
-  Keyboard,
-  KeyboardAvoidingView,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from "react-native";
+import { Animated, Easing, Keyboard, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { confirmDiscard } from "../../hooks/forms";
+import { useKeyboardOverlap } from "../../hooks/keyboard";
 import { useBackButton } from "../../hooks/navigation";
 import { colors, radii, spacing } from "../../styles/theme";
 import IconButton from "./IconButton";
@@ -60,6 +52,7 @@ const SheetModal = ({
 }) => {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardOverlap = useKeyboardOverlap();
   const openingStyles = useOpeningStyles();
   const requestClose = () => (hasChanges ? confirmDiscard(onClose) : onClose());
   useBackButton(requestClose);
@@ -69,10 +62,11 @@ const SheetModal = ({
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, openingStyles.backdrop]}>
         <Pressable tabIndex={-1} onPress={requestClose} style={styles.backdrop} />
       </Animated.View>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-insets.bottom}
-        style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
+      <View
+        style={[
+          styles.container,
+          { paddingTop: insets.top + spacing.lg, paddingBottom: keyboardOverlap },
+        ]}
       >
         <Animated.View
           role="dialog"
@@ -115,7 +109,7 @@ const SheetModal = ({
           )}
           {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </View>
     </>
   );
 };

@@ -50,6 +50,7 @@ const TextField = ({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
+          selectionHandleColor={colors.primary}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, { fontFamily, fontSize }, inputProps.multiline && styles.multiline]}

@@ -1,0 +1,45 @@
+import { act, renderHook } from "@testing-library/react-native";
+import { DeviceEventEmitter, Keyboard } from "react-native";
+
+import { useExclusiveAction } from "../../../src/hooks/exclusiveAction";
+import { useKeyboardOverlap } from "../../../src/hooks/keyboard";
+
+describe("useExclusiveAction", () => {
+  it("should ignore a second call while the first is pending", async () => {
+    const action = jest.fn(async () => {});
+    const [runAction] = renderHook(() => useExclusiveAction(action)).result.current;
+
+    await act(() => Promise.all([runAction(), runAction()]));
+
+    expect(action).toHaveBeenCalledTimes(1);
+  });
+
+  it("should accept a call after a failure", async () => {
+    const action = jest.fn().mockRejectedValueOnce(new Error("failed"));
+    const [runAction] = renderHook(() => useExclusiveAction(action)).result.current;
+    await act(() => expect(runAction()).rejects.toThrow("failed"));
+
+    await act(runAction);
+
+    expect(action).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe("useKeyboardOverlap", () => {
+  beforeEach(() => {
+    jest.spyOn(Keyboard, "isVisible").mockReturnValue(true);
+    jest.spyOn(Keyboard, "metrics").mockReturnValue({ height: 280 });
+  });
+
+  it("should account for a keyboard that is already open", () => {
+    expect(renderHook(useKeyboardOverlap).result.current).toBe(280);
+  });
+
+  it("should return 0 once the keyboard has closed", async () => {
+    const { result } = renderHook(useKeyboardOverlap);
+
+    await act(async () => DeviceEventEmitter.emit("keyboardDidHide"));
+
+    expect(result.current).toBe(0);
+  });
+});
