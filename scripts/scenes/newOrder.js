@@ -45,7 +45,8 @@ export const scenes = [
       await capture("advance-upi");
       await tap(t("common.apply"));
       await capture();
-      await tap(t("newOrder.note.title"));
+      await tap(t("newOrder.note.add"));
+      await fill(t("newOrder.note.label"), "Call before delivery");
       await capture("note");
       await tap(t("common.done"));
       await tap(t("newOrder.line.edit", { name: "Saree" }));

@@ -1,15 +1,23 @@
 import { useEffect } from "react";
 
+import { getCatalog } from "../services/catalog/getCatalog";
 import { getCorrectionSetup, getNewOrderSetup, getRepeatDraft } from "../services/drafts/openDraft";
 import { saveOrderDraft } from "../services/drafts/storedDraft";
 import { correctInvoice } from "../services/orders/amendOrder";
 import { createOrder } from "../services/orders/createOrder";
 import { useServiceCall, useServiceMutation, useServiceQuery } from "./services";
 
-export const useNewOrderSetup = () => useServiceQuery("newOrderSetup", getNewOrderSetup);
+// One query for both, so that the editor's first render already has its tiles.
+const addCatalog = (getSetup) => async (context, input) => ({
+  ...(await getSetup(context, input)),
+  catalog: await getCatalog(context),
+});
+
+export const useNewOrderSetup = () =>
+  useServiceQuery("newOrderSetup", addCatalog(getNewOrderSetup));
 
 export const useCorrectionSetup = (orderId) =>
-  useServiceQuery("correctionSetup", getCorrectionSetup, { orderId });
+  useServiceQuery("correctionSetup", addCatalog(getCorrectionSetup), { orderId });
 
 export const useGetRepeatDraft = () => useServiceCall(getRepeatDraft);
 

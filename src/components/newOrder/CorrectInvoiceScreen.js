@@ -7,7 +7,7 @@ import { QueryScreen } from "../shared";
 import CorrectionFooter from "./CorrectionFooter";
 import OrderEditor from "./OrderEditor";
 
-const CorrectionEditor = ({ order, draft, terms }) => {
+const CorrectionEditor = ({ catalog, order, draft, terms }) => {
   const { t } = useTranslation();
   const [editorStore] = useState(() => createEditorStore({ draft, terms, isCorrection: true }));
 
@@ -16,6 +16,7 @@ const CorrectionEditor = ({ order, draft, terms }) => {
       <OrderEditor
         title={t("newOrder.correction.title")}
         subtitle={order.invoiceNo}
+        catalog={catalog}
         footer={<CorrectionFooter order={order} />}
       />
     </OrderEditorContext>

@@ -12,11 +12,12 @@ import { useDraftCustomer } from "./useDraftCustomer";
 const CustomerCard = () => {
   const { t } = useTranslation();
   const { openSheet } = useEditorActions();
-  const customer = useDraftCustomer().data;
+  const { data: customer, isLoading } = useDraftCustomer();
   const description = customer
     ? formatPreferences(t, customer) || formatPhoneNumber(customer.phone)
     : t("newOrder.customer.chooseHint");
 
+  if (isLoading) return <Card isCompact style={styles.card} />;
   return (
     <Card
       isCompact
@@ -54,7 +55,7 @@ const CustomerCard = () => {
 };
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm },
+  card: { gap: spacing.sm, minHeight: 64 },
   texts: { flex: 1 },
 });
 

@@ -49,7 +49,7 @@ const LineSheet = ({ line, onClose }) => {
     <>
       <Sheet
         title={
-          line.garmentName === null && line.unit === "piece"
+          line.garmentTypeId === null && line.unit === "piece"
             ? t("newOrder.line.otherGarment")
             : getItemName(t, line)
         }

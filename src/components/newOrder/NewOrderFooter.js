@@ -11,7 +11,7 @@ import { convertToOrderInput, isDraftEmpty } from "../../services/drafts/orderDr
 import { Button, ChipRow, ErrorBanner } from "../shared";
 import CustomerSheet from "./CustomerSheet";
 import LeaveOrderSheet from "./LeaveOrderSheet";
-import { AdvanceChip, DiscountChip, DueDateChip, NoteChip } from "./TermChips";
+import { AdvanceChip, DiscountChip, DueDateChip } from "./TermChips";
 import TotalBar from "./TotalBar";
 import { useDraftCustomer } from "./useDraftCustomer";
 import { useRepeatOrder } from "./useRepeatOrder";
@@ -39,7 +39,6 @@ const OrderShortcuts = () => {
       <DueDateChip />
       <DiscountChip />
       <AdvanceChip />
-      <NoteChip />
     </ChipRow>
   );
 };
@@ -78,7 +77,12 @@ const NewOrderFooter = () => {
 
   return (
     <>
-      {isFailureCurrent && <ErrorBanner error={failure.error} />}
+      {isFailureCurrent && (
+        <ErrorBanner
+          error={failure.error}
+          message={failure.error.field === "advance" ? t("newOrder.advance.exceedsTotal") : null}
+        />
+      )}
       <OrderShortcuts />
       <TotalBar label={t("newOrder.save")} onPress={saveOrder} />
     </>

@@ -8,8 +8,9 @@ import { QueryScreen, useToast } from "../shared";
 import NewOrderFooter from "./NewOrderFooter";
 import NewOrderStart from "./NewOrderStart";
 import OrderEditor from "./OrderEditor";
+import OrderNote from "./OrderNote";
 
-const NewOrderEditor = ({ terms, storedDraft, request }) => {
+const NewOrderEditor = ({ catalog, terms, storedDraft, request }) => {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
   const [editorStore] = useState(() =>
@@ -27,8 +28,11 @@ const NewOrderEditor = ({ terms, storedDraft, request }) => {
       <OrderEditor
         title={t("newOrder.title")}
         notice={<NewOrderStart {...request} />}
+        catalog={catalog}
         footer={<NewOrderFooter />}
-      />
+      >
+        <OrderNote />
+      </OrderEditor>
     </OrderEditorContext>
   );
 };

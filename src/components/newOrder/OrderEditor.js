@@ -1,6 +1,5 @@
 import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
-import { useCatalog } from "../../hooks/catalog";
-import { QueryState, Screen } from "../shared";
+import { Screen } from "../shared";
 import CustomerCard from "./CustomerCard";
 import GarmentPicker from "./GarmentPicker";
 import LineList from "./LineList";
@@ -14,20 +13,15 @@ const OpenSheet = () => {
 };
 
 /** The customer, garments and lines of an order. New order and Correct invoice both use it. */
-const OrderEditor = ({ notice, ...screenProps }) => {
-  const catalogQuery = useCatalog();
-
-  return (
-    <Screen leading="close" right={<ExpressChip />} {...screenProps}>
-      <CustomerCard />
-      {notice}
-      <QueryState query={catalogQuery}>
-        {(catalog) => <GarmentPicker catalog={catalog} />}
-      </QueryState>
-      <LineList />
-      <OpenSheet />
-    </Screen>
-  );
-};
+const OrderEditor = ({ catalog, notice, children, ...screenProps }) => (
+  <Screen leading="close" right={<ExpressChip />} {...screenProps}>
+    <CustomerCard />
+    {notice}
+    <GarmentPicker catalog={catalog} />
+    <LineList />
+    {children}
+    <OpenSheet />
+  </Screen>
+);
 
 export default OrderEditor;

@@ -10,7 +10,6 @@ import { formatPaiseCompact } from "../../utils/money";
 import { Chip, DateChip } from "../shared";
 import AdvanceSheet from "./AdvanceSheet";
 import DiscountSheet from "./DiscountSheet";
-import NoteSheet from "./NoteSheet";
 
 export const ExpressChip = () => {
   const { t } = useTranslation();
@@ -76,21 +75,6 @@ export const AdvanceChip = () => {
           : t("newOrder.advance.title")
       }
       onPress={() => openSheet(AdvanceSheet)}
-    />
-  );
-};
-
-export const NoteChip = () => {
-  const { t } = useTranslation();
-  const { openSheet } = useEditorActions();
-  const hasNote = useEditor(({ draft }) => draft.note !== "");
-
-  return (
-    <Chip
-      icon={hasNote ? "check" : undefined}
-      label={t("common.note")}
-      accessibilityLabel={t("newOrder.note.title")}
-      onPress={() => openSheet(NoteSheet)}
     />
   );
 };

@@ -179,6 +179,26 @@ describe("New order", () => {
       ]);
     });
 
+    it("should refuse an advance that exceeds the total after a garment is removed", async () => {
+      const app = await startOrder(["Shirt", "Shirt", "Advance", "Full amount", "Apply"]);
+
+      await tapEach(app, ["Decrease Shirt", "Save order"]);
+
+      expect(await screen.findByText(/The advance is now more than the total/)).toBeOnTheScreen();
+    });
+
+    it("should save the order note", async () => {
+      const app = await startOrder(["Shirt", "Add an order note"]);
+      await app.fill("About the whole order", "Call first");
+      await app.tap("Done");
+
+      await saveOrder(app);
+
+      expect(await selectRows(app.business, "SELECT note FROM orders")).toEqual([
+        { note: "Call first" },
+      ]);
+    });
+
     it("should settle the order with a full cash advance rounded to the rupee", async () => {
       const app = await startOrder(["Shirt", "Advance", "Full amount", "Round to ₹106", "Apply"]);
 

@@ -21,11 +21,12 @@ describe("an unfinished order", () => {
     expect(screen.getByText("1 photo")).toBeOnTheScreen();
   });
 
-  it("should come back for the next person after a lock", async () => {
-    const app = await startOrder(["Saree", "Close", "Keep for later", "Lock"]);
+  it("should be on screen again after the automatic lock", async () => {
+    const app = await startOrder(["Saree"]);
+    app.business.clock.advance(11 * 60_000);
+    await app.resume();
 
-    await app.signIn("owner");
-    await app.tap("New order");
+    await app.signIn("counter");
 
     expect(await screen.findByText("Saree · ₹250")).toBeOnTheScreen();
   });
@@ -60,11 +61,12 @@ describe("an unfinished order", () => {
     expect(await screen.findByText("Shirt · ₹180")).toBeOnTheScreen();
   });
 
-  it("should ask before a line's typed changes are dropped", async () => {
+  it("should ask before the back button drops a line's typed changes", async () => {
     const app = await startOrder(["Shirt", "Edit Shirt"]);
     await app.fill("Note for the workshop", "Blue");
 
-    await tapEach(app, ["Dismiss", "Keep editing"]);
+    await app.pressBackButton();
+    await app.tap("Keep editing");
 
     expect(screen.getByLabelText("Note for the workshop")).toHaveDisplayValue("Blue");
   });
