@@ -1,61 +1,57 @@
-// The events that replace or lose a copy of the data.
-import { copyFile, rm } from "node:fs/promises";
-import path from "node:path";
-
-import { loadDeviceIdentity } from "../../src/services/database/deviceIdentity";
-import { openDatabase } from "../../src/services/database/openDatabase";
-import { PHOTO_DIRECTORY } from "../../src/services/photos/photoRows";
-import { pullBusiness } from "../../src/services/sync/runSync";
-import { createFakeFiles } from "../fakes/device/fakeFiles";
-import { selectRows } from "../support/builders";
+// The events that make, replace or lose a copy of the data.
+import {
+  backUpToDrive,
+  listDriveBackups,
+  openDriveBackup,
+} from "../../src/services/backup/driveBackups";
+import { joinBusiness } from "../../src/services/backup/joinBusiness";
+import { previewRestore, restoreBackup } from "../../src/services/backup/restoreBackup";
+import { openBusinessData } from "../../src/services/database/openBusinessData";
 import { connectDrive } from "../support/syncedPhones";
-import { createDevice, endListingLag, syncCompletely } from "./devices";
+import { createDevice, endListingLag, runWithFaults, signInOwner, syncCompletely } from "./devices";
 
 const MAX_DEVICE_COUNT = 4;
+/** A join can fail in these ways while the listing lags or Drive is empty; the user tries again. */
+const JOIN_REFUSAL_CODES = ["BUSINESS_NOT_UPLOADED", "DRIVE_NOT_FOUND"];
+
+const reopenData = async ({ context }) => {
+  await context.database.close();
+  Object.assign(context, await openBusinessData(context));
+};
 
 export const joinDevice = async (world) => {
   if (world.devices.length === MAX_DEVICE_COUNT) return;
   const device = await createDevice(world);
   await connectDrive(device.context);
   try {
-    await pullBusiness(device.context, { business: world.business });
+    await joinBusiness(device.context, { business: world.business });
   } catch (error) {
-    if (error.code !== "BUSINESS_NOT_UPLOADED") throw error;
     await device.context.database.close();
-    return;
+    if (JOIN_REFUSAL_CODES.includes(error.code)) return;
+    throw error;
   }
-  device.context.device = await loadDeviceIdentity(device.context);
+  await reopenData(device);
   world.devices.push(device);
   world.countEvent("joins");
 };
 
-const copyPhotos = async (files) => {
-  const copy = createFakeFiles();
-  for (const name of await files.list(PHOTO_DIRECTORY)) {
-    const photoPath = `${PHOTO_DIRECTORY}/${name}`;
-    await copy.writeBytes(photoPath, await files.readBytes(photoPath));
-  }
-  return copy;
-};
-
-export const backUpDevice = async (world, { context }) => {
-  const databasePath = path.join(world.directory, "backup.db");
-  await rm(databasePath, { force: true });
-  await selectRows(context, "VACUUM INTO ?", [databasePath]);
-  world.backup = { databasePath, files: await copyPhotos(context.files) };
-};
+export const backUpDevice = (world, { context }) => backUpToDrive(context, {});
 
 export const restoreDevice = async (world, device) => {
-  const { context } = device;
-  const { name } = context.database;
+  const { business, random } = world;
+  const backups = await listDriveBackups(device.context, { businessId: business.id });
+  if (backups.length === 0) return;
   await syncCompletely(device);
-  await context.database.close();
-  await copyFile(world.backup.databasePath, path.join(device.directory, name));
-  context.files = await copyPhotos(world.backup.files);
-  context.database = await openDatabase(context.sqlite, name);
-  context.device = await loadDeviceIdentity(context, { shouldRenew: true });
-  device.isRestored = true;
-  world.countEvent("restores");
+  const context = await signInOwner(device, random);
+  const source = openDriveBackup(context, random.pickItem(backups));
+
+  if (random.getBoolean(0.2)) device.remainingStatementCount = random.getInteger(0, 50);
+  await runWithFaults(world, device, async () => {
+    await restoreBackup(context, await previewRestore(context, { source }));
+    device.isRestored = true;
+    world.countEvent("restores");
+  });
+  await reopenData(device);
 };
 
 /** Until a restored device has caught up, Drive may hold the only copy of its newer records. */
