@@ -176,6 +176,6 @@ describe("the journal and the activity list", () => {
   it("should show who voided a payment, and why", async () => {
     await openScreen(["Accounts", "Activity"]);
 
-    expect(await findRow("Voided entry")).toHaveTextContent(/Entered by mistake.*Sunil.*₹100/);
+    expect(await findRow("Voided entry")).toHaveTextContent(/₹100.*Entered by mistake.*Sunil/);
   });
 });
