@@ -4,11 +4,21 @@ import { getBusinessDate } from "../utils/dates";
 import { formatPaise, formatPaiseCompact } from "../utils/money";
 import { createDateFormatters } from "./dateFormatters";
 import { englishCatalog } from "./en";
+import { hindiCatalog } from "./hi";
 
 export const LANGUAGE_STORAGE_KEY = "language";
 
+/** Each `name` is in its own language and is never translated. */
+export const LANGUAGES = [
+  { code: "en", name: "English" },
+  { code: "hi", name: "हिंदी" },
+];
+
 const DEFAULT_LANGUAGE = "en";
-const RESOURCES = { en: { translation: englishCatalog } };
+const RESOURCES = {
+  en: { translation: englishCatalog },
+  hi: { translation: hindiCatalog },
+};
 
 /**
  * Creates a ready i18next instance with the formats `paise`, `compactPaise` and `date`.

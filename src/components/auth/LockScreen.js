@@ -8,6 +8,7 @@ import { useBackButton } from "../../hooks/navigation";
 import { useSignIn } from "../../hooks/session";
 import { spacing } from "../../styles/theme";
 import Logo from "../app/Logo";
+import LanguageChip from "../language/LanguageChip";
 import { Button, Screen, Sheet, Text } from "../shared";
 import PinCheck from "./PinCheck";
 import PinRecoveryScreen from "./PinRecoveryScreen";
@@ -36,6 +37,7 @@ const LockScreen = ({ businessName, staffMembers }) => {
 
   return (
     <Screen>
+      <LanguageChip />
       <View style={[styles.content, !isCompact && styles.spaciousContent]}>
         <View style={styles.heading}>
           <Logo size={isCompact ? 44 : 60} />

@@ -5,6 +5,7 @@ import { usePermission } from "../../hooks/services";
 import { useSignInData } from "../../hooks/session";
 import { PERMISSIONS } from "../../services/permissions";
 import StaffAvatar from "../auth/StaffAvatar";
+import LanguageRow from "../language/LanguageRow";
 import { ListCard, ListRow, Screen } from "../shared";
 
 const MoreScreen = ({ navigation }) => {
@@ -53,6 +54,7 @@ const MoreScreen = ({ navigation }) => {
           subtitle={t("more.lockDescription")}
           onPress={lock}
         />
+        <LanguageRow />
         <ListRow
           icon="information-outline"
           tone="sky"

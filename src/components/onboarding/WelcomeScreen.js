@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "../../styles/theme";
 import Logo from "../app/Logo";
+import LanguageChip from "../language/LanguageChip";
 import { Button, ListCard, ListRow, Screen, Text } from "../shared";
 
 const FEATURES = [
@@ -19,6 +20,7 @@ const WelcomeScreen = ({ navigation }) => {
 
   return (
     <Screen footer={footer}>
+      <LanguageChip />
       <View style={styles.heading}>
         <Logo size={88} />
         <Text variant="display" role="heading" align="center" style={styles.title}>
