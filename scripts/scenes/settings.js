@@ -49,11 +49,11 @@ export const scenes = [
     await tap(t("common.remove"));
     await capture("store-removal-refused");
   }),
-  defineScene("prices", "prices", async ({ tap, fill, capture }) => {
-    await fill("Trousers", "110");
-    await fill("Kurta", "12,50");
+  defineScene("prices", "prices", async ({ tap, fill, capture, t }) => {
+    await fill(t("starterNames.trousers"), "110");
+    await fill(t("starterNames.kurta"), "12,50");
     await capture("prices-edited");
-    await tap("By kg");
+    await tap(t("starterNames.byKg"));
     await capture("prices-by-weight");
   }),
   {
@@ -65,12 +65,12 @@ export const scenes = [
       await app.capture();
     },
   },
-  defineScene("services", "services", async ({ tap, capture }) => {
-    await tap("Dry clean");
+  defineScene("services", "services", async ({ tap, capture, t }) => {
+    await tap(t("starterNames.dryClean"));
     await capture("service-form");
   }),
-  defineScene("garment-types", "garmentTypes", async ({ tap, capture }) => {
-    await tap("Suit, 2 pc");
+  defineScene("garment-types", "garmentTypes", async ({ tap, capture, t }) => {
+    await tap(t("starterNames.suit2Pc"));
     await capture("garment-type-form");
   }),
   defineScene("staff", "staff", async ({ tap, capture, getLogin, t }) => {
@@ -83,8 +83,8 @@ export const scenes = [
     await tap(t("settings.recoveryCode.renew"));
     await capture("recovery-code-renewed");
   }),
-  defineScene("expense-categories", "expenseCategories", async ({ tap, capture }) => {
-    await tap("Rent");
+  defineScene("expense-categories", "expenseCategories", async ({ tap, capture, t }) => {
+    await tap(t("starterNames.rent"));
     await capture("expense-category-form");
   }),
   defineScene("audit", "audit", async ({ waitForText, capture, t }) => {

@@ -19,6 +19,7 @@ import printing from "./printing.json";
 import reports from "./reports.json";
 import scan from "./scan.json";
 import settings from "./settings.json";
+import starterNames from "./starterNames.json";
 import sync from "./sync.json";
 
 export const englishCatalog = mergeCatalogs([
@@ -42,5 +43,6 @@ export const englishCatalog = mergeCatalogs([
   reports,
   scan,
   settings,
+  starterNames,
   sync,
 ]);

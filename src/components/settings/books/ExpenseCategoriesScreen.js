@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useExpenseCategories } from "../../../hooks/catalog";
+import { translateName } from "../../../locales/translateName";
 import { ListRow } from "../../shared";
 import RecordListScreen from "../RecordListScreen";
 import ExpenseCategorySheet from "./ExpenseCategorySheet";
@@ -18,7 +19,7 @@ const ExpenseCategoriesScreen = () => {
       key={category.id}
       icon="receipt-text-minus-outline"
       tone={category.isArchived ? "neutral" : "coral"}
-      title={category.name}
+      title={translateName(t, category.name)}
       hasChevron
       onPress={() => setEditedCategory(category)}
     />

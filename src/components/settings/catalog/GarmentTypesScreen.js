@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useCatalog } from "../../../hooks/catalog";
+import { translateName } from "../../../locales/translateName";
 import { Badge, ListRow } from "../../shared";
 import RecordListScreen from "../RecordListScreen";
 
@@ -15,7 +16,7 @@ const GarmentTypesScreen = ({ navigation }) => {
         key={id}
         icon={icon}
         tone={isActive ? "primary" : "neutral"}
-        title={name}
+        title={translateName(t, name)}
         right={
           pieceCount > 1 && (
             <Badge tone="neutral" label={t("common.pieceCount", { count: pieceCount })} />

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useCatalog } from "../../../hooks/catalog";
+import { translateName } from "../../../locales/translateName";
 import { ListRow } from "../../shared";
 import RecordListScreen from "../RecordListScreen";
 
@@ -23,7 +24,7 @@ const ServicesScreen = ({ navigation }) => {
         key={id}
         icon={CATEGORY_ICONS[category]}
         tone={isActive ? "primary" : "neutral"}
-        title={name}
+        title={translateName(t, name)}
         subtitle={t(`settings.services.details.${unit}`, { defaultPricePaise, sac })}
         hasChevron
         onPress={() => navigation.navigate("ServiceForm", { service })}

@@ -6,6 +6,7 @@ import { Keyboard } from "react-native";
 import { useCatalog, useSetPrices } from "../../../hooks/catalog";
 import { useDiscardGuard } from "../../../hooks/forms";
 import { useSuccessFeedback } from "../../../hooks/successFeedback";
+import { translateName } from "../../../locales/translateName";
 import { Button, ChoiceChips, ErrorBanner, QueryScreen, Screen } from "../../shared";
 import { applyPriceText, listPriceCells } from "./priceCells";
 import PriceTable from "./PriceTable";
@@ -49,7 +50,7 @@ const PriceEditor = ({ catalog }) => {
 
   const serviceOptions = catalog.services.map(({ id, name }) => ({
     value: id,
-    label: name,
+    label: translateName(t, name),
     icon: changedCells.some((cell) => cell.serviceId === id) ? "pencil" : undefined,
   }));
   const toolbar = (
@@ -66,7 +67,7 @@ const PriceEditor = ({ catalog }) => {
       {isSaveRefused && (
         <ErrorBanner
           message={t("settings.prices.invalid", {
-            name: invalidCell?.garmentType?.name ?? service.name,
+            name: translateName(t, invalidCell?.garmentType?.name ?? service.name),
           })}
         />
       )}

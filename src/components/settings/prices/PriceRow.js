@@ -2,6 +2,7 @@ import { memo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { translateName } from "../../../locales/translateName";
 import { spacing } from "../../../styles/theme";
 import { AmountField, Icon, Row, Text } from "../../shared";
 
@@ -29,7 +30,7 @@ const PriceRow = ({
   onInputMount,
 }) => {
   const { t } = useTranslation();
-  const name = cell.garmentType?.name ?? t("settings.prices.defaultPrice");
+  const name = translateName(t, cell.garmentType?.name) ?? t("settings.prices.defaultPrice");
   const status = getStatus(t, cell, unit);
 
   return (

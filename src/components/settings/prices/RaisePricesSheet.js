@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRaisePrices } from "../../../hooks/catalog";
 import { useSuccessFeedback } from "../../../hooks/successFeedback";
+import { translateName } from "../../../locales/translateName";
 import { calculateRaisedPrice, ROUNDING_STEPS_PAISE } from "../../../services/catalog/prices";
 import { parsePercent } from "../../../utils/decimal";
 import { formatPaiseCompact } from "../../../utils/money";
@@ -61,7 +62,10 @@ const RaisePricesSheet = ({ service, cells, onRaised, onClose }) => {
         label={t("settings.prices.scope")}
         options={[
           { value: null, label: t("settings.prices.allServices") },
-          { value: service.id, label: t("settings.prices.onlyService", { name: service.name }) },
+          {
+            value: service.id,
+            label: t("settings.prices.onlyService", { name: translateName(t, service.name) }),
+          },
         ]}
       />
       <FormChoiceChips
@@ -74,7 +78,7 @@ const RaisePricesSheet = ({ service, cells, onRaised, onClose }) => {
         {exampleCells.map(({ key, garmentType, savedPaise }) => (
           <AmountRow
             key={key}
-            label={garmentType?.name ?? t("settings.prices.defaultPrice")}
+            label={translateName(t, garmentType?.name) ?? t("settings.prices.defaultPrice")}
             value={describeChange(savedPaise)}
           />
         ))}
