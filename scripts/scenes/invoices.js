@@ -38,11 +38,12 @@ export const scenes = [
     },
   },
   {
-    name: "ready-message",
+    name: "pickup-message",
     role: "counter",
     run: async (app) => {
       await openFirstOrder(app, "ready");
-      await app.tap(app.t("invoices.notify.ready"));
+      const labels = ["ready", "unclaimed"].map((kind) => app.t(`invoices.notify.${kind}`));
+      await app.tap(new RegExp(labels.join("|")));
       await app.capture();
     },
   },
