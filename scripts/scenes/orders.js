@@ -1,4 +1,6 @@
+import { WORKSHOP_STAGES } from "../../src/services/garments/stages";
 import { completeFirstRun } from "../support/firstRun";
+import { openSavedOrder } from "../support/orderEntry";
 
 const INVOICE_NUMBER = /KL-MG-\d+/;
 const TAG_CODE = /[2-9A-Z]{4} [2-9A-Z]{4}/;
@@ -49,14 +51,7 @@ export const scenes = [
       for (const name of ["rack", "note", "cancel"]) await captureMenuItem(app, name);
     },
   },
-  {
-    name: "ready",
-    run: async (app) => {
-      await openFirstOrder(app, "ready");
-      await captureSheet(app, "garment", [TAG_CODE]);
-      await captureMenuItem(app, "partDelivery");
-    },
-  },
+  { name: "ready", run: (app) => openFirstOrder(app, "ready") },
   {
     name: "unpaid",
     run: async (app) => {
@@ -81,11 +76,22 @@ export const scenes = [
     },
   },
   {
-    name: "paid",
+    name: "handover",
     run: async (app) => {
-      const { tap, capture, waitForText, t } = app;
-      await openFilter(app, "ready");
-      await tap(new RegExp(`${t("orders.settlement.paid")}.*KL-MG`));
+      const { tap, fill, capture, waitForText, t } = app;
+      await openSavedOrder(app, ["Shirt", "Shirt", "Saree"]);
+      for (const stage of WORKSHOP_STAGES)
+        await tap(t(`orders.markAll.${stage}`, { remainingCount: 3 }));
+      await fill(t("orders.rack.label"), "B4");
+      await capture("rack-prompt");
+      await tap(t("orders.rack.save"));
+      await waitForText(t("orders.rackName", { rack: "B4" }));
+      await capture("detail-packed");
+      await captureSheet(app, "garment", [TAG_CODE]);
+      await captureMenuItem(app, "partDelivery");
+      await tap(t("orders.payments.take"));
+      await tap(new RegExp(t("payments.record", { receivedPaise: 0 }).replace("₹0.00", ".+")));
+      await waitForText(t("orders.payments.nothingDue"));
       await captureSheet(app, "deliver", [t("orders.deliver.wholeOrder")]);
       await tap(t("common.moreActions"));
       await tap(t("orders.menu.cancel"));
@@ -105,6 +111,7 @@ export const scenes = [
     run: async (app) => {
       await completeFirstRun(app);
       await app.tap(app.t("orders.title"));
+      await app.waitForText(app.t("orders.empty.firstTitle"));
       await app.capture();
     },
   },

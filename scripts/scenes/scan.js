@@ -1,12 +1,13 @@
 import { completeFirstRun } from "../support/firstRun";
+import { openSavedOrder } from "../support/orderEntry";
 
 const TAG_CODE = /^[2-9A-Z]{4} [2-9A-Z]{4}$/;
 
-/** Reads the tag codes of the first order that is still at Received, and returns to Home. */
-const readReceivedTagCodes = async ({ page, tap, waitForText, t }) => {
-  await tap(t("common.stages.received"));
-  await tap(/KL-MG-\d+ · [3-6] /);
-  await waitForText(TAG_CODE);
+/** Saves an order of three garments, reads their tag codes, and returns to Home. */
+const createReceivedTags = async (app) => {
+  const { page, tap, t } = app;
+  await openSavedOrder(app, ["Shirt", "Saree", "Kurta"]);
+  await page.getByText(TAG_CODE).nth(2).waitFor();
   const tagCodes = await page.getByText(TAG_CODE).allTextContents();
   await tap(t("common.back"));
   await tap(t("common.home"));
@@ -33,10 +34,9 @@ export const scenes = [
   },
   {
     name: "marking",
-    role: "workshop",
     run: async (app) => {
       const { tap, fill, capture, t } = app;
-      const [firstCode, secondCode, thirdCode] = await readReceivedTagCodes(app);
+      const [firstCode, secondCode, thirdCode] = await createReceivedTags(app);
       const markPressed = async (code) => {
         await fill(t("scan.codeLabel"), code);
         await tap(t("orders.mark.pressed"));
@@ -55,6 +55,9 @@ export const scenes = [
       await capture("marking-typed");
       await tap(t("scan.useCamera"));
       await capture();
+      await tap("Saree");
+      await app.waitForText(t("orders.mark.packed"));
+      await capture("scanned-garment");
     },
   },
   {

@@ -36,8 +36,8 @@ const OrderRow = ({ order, isCustomerHidden }) => {
       onPress={() => navigation.navigate("OrderDetail", { orderId: order.orderId })}
       style={styles.card}
     >
-      <Row gap={spacing.sm}>
-        <Row gap={spacing.sm} style={styles.main}>
+      <Row gap={spacing.sm} align="flex-start">
+        <Row gap={spacing.sm} style={[styles.main, styles.wrapping]}>
           <Text variant="bodyStrong" numberOfLines={1} style={styles.title}>
             {isCustomerHidden ? formatDate(getBusinessDate(order.createdAt)) : order.customerName}
           </Text>
@@ -62,6 +62,7 @@ const OrderRow = ({ order, isCustomerHidden }) => {
 const styles = StyleSheet.create({
   card: { gap: spacing.xs },
   main: { flex: 1 },
+  wrapping: { flexWrap: "wrap", rowGap: spacing.xs },
   title: { flexShrink: 1 },
 });
 

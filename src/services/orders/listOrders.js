@@ -22,7 +22,7 @@ const hasAnyOrder = async (reader) =>
  * @param {string} [input.searchText] Replaces `filter`, `stage` and `dueDate`; see `searchOrders`.
  * @param {object} [input.cursor]
  * @returns {Promise<{ rows: object[], nextCursor: ?object, sortName: string }>} A filter's first
- *   page adds `hasAnyOrder` (in the whole business) and, for open orders, `totalCount`.
+ *   page adds `hasAnyOrder` (in the whole business) and, if it `isCounted`, `totalCount`.
  */
 export const listOrders = async (context, input = {}) => {
   const { filter: filterName = "all", stage, dueDate, customerId, cursor } = input;
@@ -40,7 +40,7 @@ export const listOrders = async (context, input = {}) => {
     if (cursor) return page;
     return {
       ...page,
-      totalCount: filter.isOpen ? await countOrders(reader, filter, parameters) : undefined,
+      totalCount: filter.isCounted ? await countOrders(reader, filter, parameters) : undefined,
       hasAnyOrder: page.rows.length > 0 || (await hasAnyOrder(reader)),
     };
   });

@@ -11,15 +11,14 @@ export const ORDER_IS_UNCLAIMED =
 
 // `name` is the row property by which a list is grouped. `keys` maps the row properties of the
 // sort order to their SQL expressions.
-const BY_DUE_DATE = {
+const OLDEST_DUE_FIRST = {
   name: "dueDate",
   direction: "ASC",
-  keys: {
-    isAwaitingPickup: ORDER_IS_AWAITING_PICKUP,
-    dueDate: "due_date",
-    createdAt: "created_at",
-    orderId: "order_id",
-  },
+  keys: { dueDate: "due_date", createdAt: "created_at", orderId: "order_id" },
+};
+const AWAITING_PICKUP_LAST = {
+  ...OLDEST_DUE_FIRST,
+  keys: { isAwaitingPickup: ORDER_IS_AWAITING_PICKUP, ...OLDEST_DUE_FIRST.keys },
 };
 const BY_DELIVERY_TIME = {
   name: "stageAt",
@@ -36,8 +35,9 @@ const defineOpenFilter = (condition) => ({
   indexName: "open_orders",
   condition: `status = 'open' AND ${condition}
     AND ($stage IS NULL OR stage = $stage) AND ($dueOnDate IS NULL OR due_date = $dueOnDate)`,
-  sort: BY_DUE_DATE,
+  sort: AWAITING_PICKUP_LAST,
   isOpen: true,
+  isCounted: true,
 });
 
 const defineMoneyFilter = (condition) => ({
@@ -60,7 +60,8 @@ export const ORDER_FILTERS = {
   inProgress: defineOpenFilter("stage <> 'packed'"),
   ready: defineOpenFilter("stage = 'packed'"),
   unpaid: defineMoneyFilter("balance_paise > 0"),
-  unclaimed: defineOpenFilter(ORDER_IS_UNCLAIMED),
+  // stage_at is not in the index, so this filter follows the index order and stops at a full page.
+  unclaimed: { ...defineOpenFilter(ORDER_IS_UNCLAIMED), sort: OLDEST_DUE_FIRST, isCounted: false },
   refundDue: defineMoneyFilter("balance_paise < 0 AND refund_due_paise > 0"),
   deliveredToday: defineDeliveredFilter("stage_at >= $todayStartMs"),
   delivered: defineDeliveredFilter("TRUE"),
