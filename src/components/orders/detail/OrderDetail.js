@@ -42,8 +42,9 @@ const OrderDetail = ({ order, scannedTagCode }) => {
   const closeDialog = () => setDialog((current) => (current === dialog ? null : current));
   const { markStage, startDelivery } = useOrderCommands(order, openDialog);
 
-  // Once an order is delivered or cancelled, these matter more than its garments and go first.
   const isOpen = order.status === "open";
+  // Billing matters more than the garments of a closed order, unless one of them was scanned.
+  const isBillingFirst = !isOpen && !scannedTagCode;
   const billingCards = canServeCustomers && (
     <>
       <BalanceCard order={order} onOpenPayments={() => openDialog("payments")} />
@@ -86,7 +87,7 @@ const OrderDetail = ({ order, scannedTagCode }) => {
             {Boolean(order.invoiceNo) && (
               <NotifyCustomerButton orderId={order.orderId} size="small" />
             )}
-            {!isOpen && billingCards}
+            {isBillingFirst && billingCards}
           </View>
         }
         renderItem={({ item }) => (
@@ -99,7 +100,7 @@ const OrderDetail = ({ order, scannedTagCode }) => {
             onDeliver={() => startDelivery([item])}
           />
         )}
-        ListFooterComponent={<View style={styles.section}>{isOpen && billingCards}</View>}
+        ListFooterComponent={<View style={styles.section}>{!isBillingFirst && billingCards}</View>}
       />
       {dialog && (
         <dialog.Component
