@@ -79,7 +79,8 @@ const packOrder = async (shop, job) => {
     const rack = `${random.pickItem(["A", "B", "C"])}${random.getInteger(1, 9)}`;
     await setOrderRack(workshop, { orderId, rack });
   }
-  shop.schedule(deliveryDate, () => deliverOrder(shop, job));
+  if (deliveryDate === shop.date) await deliverOrder(shop, job);
+  else shop.schedule(deliveryDate, () => deliverOrder(shop, job));
 };
 
 const cancelAndRefund = async (shop, job) => {
