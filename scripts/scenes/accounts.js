@@ -37,6 +37,7 @@ export const scenes = [
       await tap(t("accounts.void.duplicate"));
       await tap(t("accounts.void.action"));
       await tap(t("accounts.register.seeAll"));
+      await app.waitForText(t("accounts.documents.statuses.voided"));
       await capture();
       await tap(t("common.back"));
       await tap(t("accounts.register.changeDay"));
