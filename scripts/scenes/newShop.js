@@ -1,20 +1,9 @@
 // A shop with no history: the empty states, then the longest name and the largest amount.
+import { completeFirstRun } from "../support/firstRun";
 import { addRent } from "./accounts";
 
-const PIN = "4826";
 const LONG_NAME = "Sri Venkateswara Grand Residency and Convention Hall Pvt Ltd";
 const LARGEST_AMOUNT = "9999999.99";
-
-const completeFirstRun = async ({ tap, fill, enterPin, t }) => {
-  await tap(t("onboarding.start"));
-  await fill(t("onboarding.business.name"), "Sharma Dry Cleaners");
-  await fill(t("onboarding.business.ownerName"), "Asha Sharma");
-  await tap(t("common.next"));
-  await fill(t("onboarding.store.name"), "MG Road");
-  await tap(t("common.next"));
-  await enterPin(PIN + PIN);
-  await tap(t("auth.confirmCodeWritten"));
-};
 
 const addCustomerWithOldDues = async ({ tap, fill, t }) => {
   await tap(t("customers.empty.active.action"));
