@@ -45,8 +45,6 @@ export const colors = {
   primarySoft: palette.teal[100],
   primaryTint: palette.teal[50],
   owed: palette.coral[700],
-  paid: palette.green[700],
-  overdue: palette.rose[700],
   error: palette.rose[700],
   cameraBackground: palette.slate[800],
   cameraFrame: palette.teal[300],
@@ -85,7 +83,6 @@ const TEXT_COLORS = {
 export const getForegroundColor = (tone) => TEXT_COLORS[tone] ?? tones[tone].foreground;
 
 export const gradients = {
-  brand: [palette.teal[700], palette.teal[500]],
   hero: [palette.teal[900], palette.teal[700]],
 };
 

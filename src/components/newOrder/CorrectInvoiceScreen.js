@@ -17,6 +17,7 @@ const CorrectionEditor = ({ catalog, order, draft, terms }) => {
         title={t("newOrder.correction.title")}
         subtitle={order.invoiceNo}
         catalog={catalog}
+        areLinesFirst
         footer={<CorrectionFooter order={order} />}
       />
     </OrderEditorContext>

@@ -13,12 +13,13 @@ const OpenSheet = () => {
 };
 
 /** The customer, garments and lines of an order. New order and Correct invoice both use it. */
-const OrderEditor = ({ catalog, notice, children, ...screenProps }) => (
+const OrderEditor = ({ catalog, notice, areLinesFirst, children, ...screenProps }) => (
   <Screen leading="close" right={<ExpressChip />} {...screenProps}>
     <CustomerCard />
     {notice}
+    {areLinesFirst && <LineList />}
     <GarmentPicker catalog={catalog} />
-    <LineList />
+    {!areLinesFirst && <LineList />}
     {children}
     <OpenSheet />
   </Screen>
