@@ -58,7 +58,7 @@ export const readFileRange = async (filePath, offset, length) => {
 export const createNodeSqlite = (directory) => ({
   supportsConcurrentReads: false,
   openConnection: async (name) =>
-    createConnection(directory ? path.join(directory, name) : ":memory:"),
+    createConnection(directory && name !== ":memory:" ? path.join(directory, name) : ":memory:"),
   deleteDatabase: async (name) => {
     if (directory) await rm(path.join(directory, name), { force: true });
   },

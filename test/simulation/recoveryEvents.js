@@ -5,7 +5,8 @@ import {
   openDriveBackup,
 } from "../../src/services/backup/driveBackups";
 import { joinBusiness } from "../../src/services/backup/joinBusiness";
-import { previewRestore, restoreBackup } from "../../src/services/backup/restoreBackup";
+import { previewRestore } from "../../src/services/backup/previewRestore";
+import { restoreBackup } from "../../src/services/backup/restoreBackup";
 import { openBusinessData } from "../../src/services/database/openBusinessData";
 import { connectDrive } from "../support/syncedPhones";
 import { createDevice, endListingLag, runWithFaults, signInOwner, syncCompletely } from "./devices";

@@ -1,15 +1,17 @@
 import { getDocumentAsync } from "expo-document-picker";
 
-const pickDocuments = async (multiple) => {
-  const { assets } = await getDocumentAsync({ multiple, base64: false });
-  return (assets ?? []).map(({ file }) => ({
-    name: file.name,
-    sizeBytes: file.size,
-    readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-  }));
-};
+const readBlob = async (blob) => new Uint8Array(await blob.arrayBuffer());
 
 export const browserDocumentPicker = {
-  pickFile: async () => (await pickDocuments(false))[0] ?? null,
-  pickFiles: () => pickDocuments(true),
+  pickFile: async () => {
+    const { canceled, assets } = await getDocumentAsync({ base64: false });
+    if (canceled) return null;
+    const [{ file }] = assets;
+    return {
+      name: file.name,
+      sizeBytes: file.size,
+      readBytes: () => readBlob(file),
+      readRange: (offset, length) => readBlob(file.slice(offset, offset + length)),
+    };
+  },
 };

@@ -1,15 +1,19 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";
 
-const pickDocuments = async ({ mimeTypes = ["*/*"] } = {}, multiple) => {
-  const { assets } = await getDocumentAsync({ type: mimeTypes, multiple });
-  return (assets ?? []).map(({ name, uri }) => {
-    const file = new File(uri);
-    return { name, sizeBytes: file.size, readBytes: () => file.bytes() };
-  });
-};
+import { readFileRange } from "./files";
 
 export const documentPicker = {
-  pickFile: async (options) => (await pickDocuments(options, false))[0] ?? null,
-  pickFiles: (options) => pickDocuments(options, true),
+  /** Returns null if the user cancels. The picker copies the file to the cache directory. */
+  pickFile: async ({ mimeTypes = ["*/*"] } = {}) => {
+    const { canceled, assets } = await getDocumentAsync({ type: mimeTypes });
+    if (canceled) return null;
+    const file = new File(assets[0].uri);
+    return {
+      name: assets[0].name,
+      sizeBytes: file.size,
+      readBytes: () => file.bytes(),
+      readRange: async (offset, length) => readFileRange(file, offset, length),
+    };
+  },
 };

@@ -1,4 +1,4 @@
-import { runWrite } from "../database/runService";
+import { runRead } from "../database/runService";
 import { SELECT_GARMENTS, SELECT_ORDER_SUMMARIES } from "../orders/summaryQueries";
 import { PERMISSIONS } from "../permissions";
 import { ENTRY_DATE_KEY, listSteps, ORDER_KEY } from "./keyRanges";
@@ -64,18 +64,24 @@ export const countDerivedDifferences = async (reader, { name, condition, select 
   return count;
 };
 
-/**
- * Recomputes every derived table from the records, one range a transaction.
- * @param {{ onProgress?: (fraction: number) => void }} [input]
- */
-export const rebuildDerivedTables = async (context, { onProgress } = {}) => {
-  const steps = await listSteps(context.database, DERIVED_TABLES);
+/** Recomputes every derived table from the records, one range a transaction. */
+export const recomputeDerivedTables = async (database, onProgress) => {
+  const steps = await listSteps(database, DERIVED_TABLES);
   for (const [index, { task, range }] of steps.entries()) {
-    await runWrite(context, PERMISSIONS.manageBusiness, async (transaction) => {
+    await database.write(async (transaction) => {
       await transaction.run(`DELETE FROM ${task.name} WHERE ${task.condition}`, range);
       await transaction.run(`INSERT INTO ${task.name} ${task.select}`, range);
       if (index === steps.length - 1) transaction.markChanged();
     });
     onProgress?.((index + 1) / steps.length);
   }
+};
+
+/**
+ * Runs `recomputeDerivedTables` for an owner.
+ * @param {{ onProgress?: (fraction: number) => void }} [input]
+ */
+export const rebuildDerivedTables = async (context, { onProgress } = {}) => {
+  await runRead(context, PERMISSIONS.manageBusiness, () => {});
+  await recomputeDerivedTables(context.database, onProgress);
 };

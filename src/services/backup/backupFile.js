@@ -4,12 +4,18 @@ import { runRead } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
 import { shareFile } from "../sharing/shareFiles";
-import { createDamageError, MAX_PART_BYTES } from "./backupFormat";
+import {
+  createDamageError,
+  MAX_PART_BYTES,
+  MAX_PART_COUNT,
+  SEGMENT_DIRECTORY,
+} from "./backupFormat";
 import { saveBackupState } from "./backupState";
 import { createBackup } from "./createBackup";
 
 const EXPORT_PATH = "backup-export.zip";
-const LOCAL_HEADER_SIGNATURE = 0x04034b50;
+/** The name of a zip's first entry follows a header of this length. */
+const LOCAL_HEADER_BYTES = 30;
 /** The last record of a zip without a comment; its offsets give the length of the whole zip. */
 const END_RECORD = {
   signature: 0x06054b50,
@@ -26,11 +32,14 @@ export const writeBackupFile = async (context, { path, ...options }) => {
   await createBackup(context, { ...options, writePart });
 };
 
-/** Makes a backup and opens the share sheet with it. */
-export const exportBackup = async (context, { onProgress } = {}) => {
+/**
+ * Makes a backup and opens the share sheet with it.
+ * @param {import("./progress").TaskOptions} [options]
+ */
+export const exportBackup = async (context, options) => {
   const createdAt = context.clock.now();
   try {
-    await writeBackupFile(context, { path: EXPORT_PATH, onProgress });
+    await writeBackupFile(context, { ...options, path: EXPORT_PATH });
     const fileName = `Kalaf backup ${getBusinessDate(createdAt)}.zip`;
     await shareFile(context, { path: EXPORT_PATH, fileName, mimeType: "application/zip" });
   } finally {
@@ -58,19 +67,23 @@ const readPartLength = async (file, endOffset) => {
   throw createDamageError(`no zip part ends at offset ${endOffset}`);
 };
 
+const startsWithSegment = async (file) => {
+  if (file.sizeBytes < LOCAL_HEADER_BYTES) return false;
+  const bytes = await file.readRange(LOCAL_HEADER_BYTES, SEGMENT_DIRECTORY.length);
+  return new TextDecoder().decode(bytes) === SEGMENT_DIRECTORY;
+};
+
 /**
  * Finds the parts of a picked file without reading it whole.
  * @param {{ sizeBytes: number, readRange: (offset, length) => Promise<Uint8Array> }} file
  * @returns {Promise<import("./unpackBackup").BackupSource>}
  */
 export const openBackupFile = async (file) => {
-  const header = file.sizeBytes >= 4 ? await readView(file, 0, 4) : null;
-  if (header?.getUint32(0, true) !== LOCAL_HEADER_SIGNATURE) {
-    throw new RuleError("BACKUP_NOT_RECOGNIZED");
-  }
+  if (!(await startsWithSegment(file))) throw new RuleError("BACKUP_NOT_RECOGNIZED");
 
   const parts = [];
   for (let endOffset = file.sizeBytes; endOffset > 0; endOffset = parts[0].offset) {
+    if (parts.length === MAX_PART_COUNT) throw createDamageError(`over ${MAX_PART_COUNT} parts`);
     const length = await readPartLength(file, endOffset);
     parts.unshift({ offset: endOffset - length, length });
   }

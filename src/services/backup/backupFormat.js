@@ -5,16 +5,19 @@ import { RuleError } from "../RuleError";
 
 export const FORMAT_NAME = "kalaf-backup";
 export const MANIFEST_PATH = "manifest.json";
+export const MANIFEST_CHECKSUM_PATH = "manifest.sha256";
+export const SEGMENT_DIRECTORY = "database";
 
 /** Bounds the memory that making or restoring a backup needs. */
 export const MAX_PART_BYTES = 32_000_000;
 export const MAX_ENTRY_BYTES = 16_000_000;
 export const SEGMENT_BYTES = 4_000_000;
+export const MAX_PART_COUNT = 9999;
 
 const SEGMENT_PATH = /^database\/\d{5}$/;
 const PHOTO_PATH = /^photos\/[0-9a-f]{32}\.jpg$/;
 
-export const getSegmentPath = (index) => `database/${String(index).padStart(5, "0")}`;
+export const getSegmentPath = (index) => `${SEGMENT_DIRECTORY}/${String(index).padStart(5, "0")}`;
 
 export const isPhotoPath = (path) => PHOTO_PATH.test(path);
 
@@ -23,6 +26,10 @@ export const createDamageError = (detail) => new RuleError("BACKUP_DAMAGED", { d
 
 const isValidEntry = (entry) =>
   (SEGMENT_PATH.test(entry?.path) || isPhotoPath(entry?.path)) && typeof entry.path === "string";
+
+/** A repeated path would let a small file unpack to any size. */
+const hasUniquePaths = (entries) =>
+  new Set(entries.map(({ path }) => path)).size === entries.length;
 
 const parseJson = (bytes) => {
   try {
@@ -48,12 +55,14 @@ export const parseManifest = (bytes) => {
   if (manifest.schemaVersion > SCHEMA_VERSION) throw new RuleError("BACKUP_TOO_NEW");
 
   const isValid =
+    Number.isInteger(manifest.schemaVersion) &&
     typeof manifest.businessId === "string" &&
     typeof manifest.businessName === "string" &&
     Number.isInteger(manifest.createdAt) &&
     !Number.isNaN(new Date(manifest.createdAt).getTime()) &&
     Array.isArray(manifest.parts) &&
-    manifest.parts.every((entries) => Array.isArray(entries) && entries.every(isValidEntry));
+    manifest.parts.every((entries) => Array.isArray(entries) && entries.every(isValidEntry)) &&
+    hasUniquePaths(manifest.parts.flat());
   if (!isValid) throw createDamageError(`${MANIFEST_PATH} has an invalid field or path`);
   return manifest;
 };

@@ -20,19 +20,29 @@ export const requestBackup = (context) =>
     PERMISSIONS.manageBusiness,
   );
 
+/** Withdraws the request, and postpones a weekly backup as if it had just failed. */
+export const postponeBackup = (context) =>
+  saveBackupState(
+    context,
+    { isBackupRequested: false, lastBackupAttemptAt: context.clock.now() },
+    PERMISSIONS.manageBusiness,
+  );
+
 /** @param {{ isEnabled: boolean }} input Applies to this phone only. */
 export const setWeeklyBackup = (context, { isEnabled }) =>
   saveBackupState(context, { isWeeklyBackupEnabled: isEnabled }, PERMISSIONS.manageBusiness);
 
 /**
  * @returns {Promise<{ isBackupRequested: boolean, isWeeklyBackupEnabled: boolean,
- *   lastBackupAt: ?number, lastExportAt: ?number, daysSinceCopy: number,
- *   isReminderDue: boolean }>} A copy leaves the phone with a sync, a Drive backup or a saved file.
+ *   hasUnfinishedAttempt: boolean, lastBackupAt: ?number, lastExportAt: ?number,
+ *   daysSinceCopy: number, isReminderDue: boolean }>} A copy leaves the phone with a sync, a Drive
+ *   backup or a saved file.
  */
 export const getBackupStatus = (context) =>
   runRead(context, PERMISSIONS.manageBusiness, async (reader) => {
     const { lastCopyAt, ...status } = await reader.get(
       `SELECT is_backup_requested, is_weekly_backup_enabled, last_backup_at, last_export_at,
+              last_backup_attempt_at IS NOT NULL has_unfinished_attempt,
               max(business.created_at, coalesce(last_synced_at, 0), coalesce(last_backup_at, 0),
                   coalesce(last_export_at, 0)) last_copy_at
        FROM sync_state, business`,

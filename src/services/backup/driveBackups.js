@@ -1,17 +1,13 @@
 import { groupBy, sumBy } from "../../utils/collections";
-import { DAY_MS, MINUTE_MS } from "../../utils/dates";
+import { DAY_MS } from "../../utils/dates";
 import { createId } from "../database/ids";
 import { findLocalBusiness } from "../sync/businesses";
 import { deleteFiles } from "../sync/driveRequests";
 import { buildFileName, parseFileNames } from "../sync/fileNames";
-import { readSyncState } from "../sync/syncState";
 import { saveBackupState } from "./backupState";
 import { createBackup } from "./createBackup";
 
 const KEPT_BACKUP_COUNT = 3;
-const BACKUP_INTERVAL_MS = 7 * DAY_MS;
-/** A failed backup costs data and battery, so it is not repeated with every sync. */
-const RETRY_DELAY_MS = 30 * MINUTE_MS;
 const PART_SUFFIX = /^([0-9a-f]{32})-([1-9]\d{0,3})(-last)?\.zip$/;
 
 /** Returns the files of a backup's parts in order, or null unless all of them are listed. */
@@ -58,10 +54,15 @@ export const listDriveBackups = async (context, input) =>
     }));
 
 /** @returns {import("./unpackBackup").BackupSource} For an item of `listDriveBackups`. */
-export const openDriveBackup = ({ drive }, { fileIds }) => ({
-  partCount: fileIds.length,
-  readPart: (index, options) => drive.download(fileIds[index], options),
-});
+export const openDriveBackup = ({ drive }, { fileIds }) => {
+  let lastPart;
+  // The last part is read for the confirmation and again for the restore, but downloaded once.
+  const readPart = async (index, options) =>
+    index === fileIds.length - 1
+      ? (lastPart ??= await drive.download(fileIds[index], options))
+      : drive.download(fileIds[index], options);
+  return { partCount: fileIds.length, readPart };
+};
 
 /** An unfinished backup gets a day, because another phone may still be uploading it. */
 const deleteOldBackups = async (context, input) => {
@@ -72,41 +73,27 @@ const deleteOldBackups = async (context, input) => {
   await deleteFiles({ ...context, signal: input.signal }, files);
 };
 
-/** Uploads a backup and keeps the newest three. `options` are `signal` and those of `createBackup`. */
-export const backUpToDrive = async (context, { signal, ...options } = {}) => {
+/** Uploads a backup and keeps the newest three. `options` are those of `createBackup`. */
+export const backUpToDrive = async (context, options = {}) => {
   const { id: businessId } = await findLocalBusiness(context);
   const backupId = createId(context);
-  const writePart = (bytes, { partNumber, isLast }) => {
+  const uploadedFiles = [];
+  const writePart = async (bytes, { partNumber, isLast }, transferOptions) => {
     const suffix = `${backupId}-${partNumber}${isLast ? "-last" : ""}.zip`;
-    return context.drive.upload(buildFileName("backup", businessId, suffix), bytes, { signal });
+    const name = buildFileName("backup", businessId, suffix);
+    uploadedFiles.push(await context.drive.upload(name, bytes, transferOptions));
   };
-  await createBackup(context, { ...options, writePart });
-  await saveBackupState(context, { isBackupRequested: false, lastBackupAt: context.clock.now() });
-  await deleteOldBackups(context, { businessId, signal });
-};
-
-/** Records a backup that another phone made this week, so that this phone need not make one. */
-const adoptRecentBackup = async (context, { signal }) => {
-  const { id: businessId } = await findLocalBusiness(context);
-  const [newest] = await listDriveBackups(context, { businessId, signal });
-  if (!newest || newest.ageMs >= BACKUP_INTERVAL_MS) return false;
-  await saveBackupState(context, { lastBackupAt: context.clock.now() - newest.ageMs });
-  return true;
-};
-
-/** Makes the requested backup, or the weekly one when on Wi-Fi. Runs after each successful sync. */
-export const runDueBackup = async (context, options = {}) => {
-  const state = await readSyncState(context);
-  const now = context.clock.now();
-  // The absolute value keeps a clock that was set back from postponing backups.
-  const hasElapsed = (durationMs, since) => since === null || Math.abs(now - since) >= durationMs;
-  if (!hasElapsed(RETRY_DELAY_MS, state.lastBackupAttemptAt)) return;
-
-  if (!state.isBackupRequested) {
-    if (!state.isWeeklyBackupEnabled || !hasElapsed(BACKUP_INTERVAL_MS, state.lastBackupAt)) return;
-    if (!(await context.network.getState()).isWifi) return;
-    if (await adoptRecentBackup(context, options)) return;
+  try {
+    await createBackup(context, { ...options, writePart });
+  } catch (error) {
+    // On a full Drive these parts would block syncing. Any that stay go after the next backup.
+    await Promise.allSettled([deleteFiles(context, uploadedFiles)]);
+    throw error;
   }
-  await saveBackupState(context, { lastBackupAttemptAt: now });
-  await backUpToDrive(context, options);
+  await saveBackupState(context, {
+    isBackupRequested: false,
+    lastBackupAt: context.clock.now(),
+    lastBackupAttemptAt: null,
+  });
+  await deleteOldBackups(context, { businessId, signal: options.signal });
 };

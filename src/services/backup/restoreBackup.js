@@ -1,19 +1,19 @@
-import { auditLedger } from "../audit/auditLedger";
 import { createId } from "../database/ids";
 import { RuleError } from "../RuleError";
 import { findLocalBusiness } from "../sync/businesses";
-import { saveSyncState } from "../sync/syncState";
+import { readSyncState, updateSyncState } from "../sync/syncState";
 import { createDamageError } from "./backupFormat";
-import { authorizeReplacement, replaceDatabase, withDatabase } from "./replaceDatabase";
-import {
-  installStagedPhotos,
-  readManifest,
-  removeStagedPhotos,
-  unpackBackup,
-} from "./unpackBackup";
+import { replaceDatabase, withDatabase } from "./replaceDatabase";
+import { installStagedPhotos, removeStagedPhotos, unpackBackup } from "./unpackBackup";
+import { verifyBooks } from "./verifyBooks";
 
-/** SQLITE_NOTADB and SQLITE_CORRUPT; the drivers expose only the message. */
-const CORRUPTION_MESSAGE = /not a database|malformed/;
+/** SQLite's messages for a file that is corrupt or cannot be migrated; drivers expose no code. */
+const INVALID_DATABASE_MESSAGE = /not a database|malformed|unsupported file format|already exists/;
+
+const translateDatabaseError = (error) => {
+  if (error.code === "DATABASE_TOO_NEW") return new RuleError("BACKUP_TOO_NEW");
+  return INVALID_DATABASE_MESSAGE.test(error.message) ? createDamageError(error.message) : error;
+};
 
 const readSchema = async (database) =>
   JSON.stringify(
@@ -22,50 +22,30 @@ const readSchema = async (database) =>
     ),
   );
 
-const countRecordsSince = ({ database }, epochMs) =>
-  database.readConcurrently((reader) =>
-    reader.get(
-      `SELECT (SELECT count(invoice_no) FROM order_summaries WHERE created_at > $epochMs) order_count,
-              (SELECT count(*) FROM document_revisions
-               WHERE source_type = 'payment' AND created_at > $epochMs) payment_count`,
-      { epochMs },
-    ),
-  );
-
-/**
- * Reads a backup's manifest for the confirmation. Changes nothing. Throws BACKUP_OTHER_BUSINESS
- * if this phone has orders of a different business, unless `isJoining`.
- * @param {{ source: import("./unpackBackup").BackupSource, isJoining?: boolean }} input
- * @returns {Promise<{ source: object, manifest: object, orderCount: number,
- *   paymentCount: number }>} The counts are of this phone's records that the backup lacks.
- */
-export const previewRestore = async (context, { source, isJoining }) => {
-  const business = await authorizeReplacement(context);
-  const manifest = await readManifest(source);
-  if (!business) return { source, manifest, orderCount: 0, paymentCount: 0 };
-
-  const isSameBusiness = business.id === manifest.businessId;
-  const counts = await countRecordsSince(context, isSameBusiness ? manifest.createdAt : 0);
-  if (!isSameBusiness && counts.orderCount > 0 && !isJoining) {
-    throw new RuleError("BACKUP_OTHER_BUSINESS", { name: manifest.businessName });
-  }
-  return { source, manifest, ...counts };
-};
-
-const verifyDatabase = async (database, { expectedSchema, manifest, onProgress }) => {
+const verifyDatabase = async (database, { expectedSchema, manifest, ...options }) => {
   if ((await readSchema(database)) !== expectedSchema) {
     throw createDamageError("sqlite_schema differs from that of the migrations");
   }
   if ((await findLocalBusiness({ database }))?.id !== manifest.businessId) {
     throw createDamageError(`the database does not hold business ${manifest.businessId}`);
   }
-  const failedChecks = await auditLedger(
-    { database },
-    { onProgress: (fraction) => onProgress?.({ step: "checking", fraction }) },
-  );
-  const blockingCheck = failedChecks.find(({ name }) => name !== "invoiceNumbers");
-  if (blockingCheck) throw createDamageError(`audit check ${blockingCheck.name} failed`);
+  if (!(await readSyncState({ database }))) throw createDamageError("sync_state is empty");
+  const checkNames = await verifyBooks(database, options);
+  if (checkNames.length > 0) throw createDamageError(`audit checks failed: ${checkNames}`);
 };
+
+const resetDeviceState = (context, database) =>
+  database.write(async (transaction) => {
+    await updateSyncState(transaction, {
+      // An id that storage does not hold makes the database take a new identity when it is opened,
+      // so no invoice number issued since the backup is issued again.
+      deviceId: createId(context),
+      isBackupRequested: false,
+      lastBackupAttemptAt: null,
+    });
+    // The phone that made the backup may have saved this draft since, with the same tag codes.
+    await transaction.run("DELETE FROM order_draft");
+  });
 
 const fillDatabase = async (context, databaseName, input) => {
   const { sqlite } = context;
@@ -75,11 +55,9 @@ const fillDatabase = async (context, databaseName, input) => {
 
   await withDatabase(sqlite, databaseName, async (database) => {
     await verifyDatabase(database, { ...input, expectedSchema });
-    // An id that storage does not hold makes the database take a new identity when it is opened,
-    // so no invoice number issued since the backup is issued again.
-    await saveSyncState({ database }, { deviceId: createId(context), isBackupRequested: false });
+    await resetDeviceState(context, database);
   }).catch((error) => {
-    throw CORRUPTION_MESSAGE.test(error.message) ? createDamageError(error.message) : error;
+    throw translateDatabaseError(error);
   });
   await installStagedPhotos(context);
 };
@@ -87,11 +65,11 @@ const fillDatabase = async (context, databaseName, input) => {
 /**
  * Replaces this phone's data with a backup that passes its checksums and the audit. On any failure
  * the live data is untouched. The caller then reopens the business data.
- * @param {object} input `source` and `manifest` from `previewRestore`, an optional `signal`, and
- *   an optional `onProgress({ step: "unpacking" | "checking", fraction })`.
+ * @param {import("./progress").TaskOptions & { source: object, manifest: object }} input `source`
+ *   and `manifest` are from `previewRestore`.
  */
 export const restoreBackup = (context, input) =>
-  replaceDatabase(context, async (databaseName) => {
+  replaceDatabase(context, input, async (databaseName) => {
     await removeStagedPhotos(context);
     await fillDatabase(context, databaseName, input).finally(() => removeStagedPhotos(context));
   });

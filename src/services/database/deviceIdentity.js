@@ -19,17 +19,16 @@ const drawUnusedDeviceCode = async (executor, random) => {
  * Returns this device's identity. The id is kept both in the database and in key-value storage;
  * if they differ, the database came from elsewhere and takes a new id and code, so that it never
  * issues another device's invoice numbers. The device that creates the business has the code "".
- * @param {{ shouldRenew?: boolean }} [options] `shouldRenew` forces a new id and code.
  * @returns {Promise<{ id: string, code: string }>}
  */
-export const loadDeviceIdentity = async (context, { shouldRenew = false } = {}) => {
+export const loadDeviceIdentity = async (context) => {
   const storedId = await context.storage.getItem(DEVICE_ID_KEY);
   const device = await context.database.write(async (executor) => {
     const current = await executor.get("SELECT device_id id, device_code code FROM sync_state");
-    if (current && current.id === storedId && !shouldRenew) return current;
+    if (current && current.id === storedId) return current;
 
     const id = createId(context);
-    const code = current || shouldRenew ? await drawUnusedDeviceCode(executor, context.random) : "";
+    const code = current ? await drawUnusedDeviceCode(executor, context.random) : "";
     await executor.run(
       `INSERT INTO sync_state (id, device_id, device_code) VALUES (1, $id, $code)
        ON CONFLICT DO UPDATE SET device_id = $id, device_code = $code`,

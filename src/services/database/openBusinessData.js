@@ -12,3 +12,9 @@ export const openBusinessData = async (adapters) => {
   const device = await loadDeviceIdentity({ ...adapters, database });
   return { database, device };
 };
+
+/** Opens an empty database in memory, from which to restore when the live one does not open. */
+export const openRecoveryData = async ({ sqlite }) => ({
+  database: await openDatabase(sqlite, ":memory:"),
+  device: null,
+});

@@ -8,8 +8,8 @@ import { forgetMarker } from "./marker";
 const ACCOUNT_EMAIL_KEY = "driveAccountEmail";
 export const MAX_DISCONNECTED_LOG_ROW_COUNT = 20_000;
 
-/** Anyone may connect on first run, where there is no owner yet. */
-const requireConnectionPermission = async (context) => {
+/** Requires an owner, except on a phone without a business, where anyone may connect or restore. */
+export const requireOwnerIfSetUp = async (context) => {
   if (!(await findLocalBusiness(context))) return;
   await runRead(context, PERMISSIONS.manageBusiness, () => {});
 };
@@ -20,7 +20,7 @@ export const getAccountEmail = async ({ storage, driveAuth }) =>
 
 /** Stops syncing and deletes this phone's credentials. The files on Drive stay. */
 export const disconnectDrive = async (context) => {
-  await requireConnectionPermission(context);
+  await requireOwnerIfSetUp(context);
   await context.storage.removeItem(ACCOUNT_EMAIL_KEY);
   await context.driveAuth.disconnect();
 };
@@ -42,7 +42,7 @@ export const signInToDrive = async (context) => {
 
 /** Starts syncing with the account that `signInToDrive` returned. */
 export const enableSync = async (context, { accountEmail }) => {
-  await requireConnectionPermission(context);
+  await requireOwnerIfSetUp(context);
   await context.storage.setItem(ACCOUNT_EMAIL_KEY, accountEmail);
 };
 

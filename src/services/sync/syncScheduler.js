@@ -28,7 +28,8 @@ const INITIAL_STATE = {
  * @param {{ setTimeout: Function, clearTimeout: Function }} options.timers
  * @param {{ isActive: () => boolean, subscribe: (listener: Function) => Function }} options.appState
  * @param {(context: object, options: object) => Promise} [options.afterSync] Runs after each sync
- *   that leaves nothing to do, with `signal` and `onProgress`. A failure sets `afterSyncError`.
+ *   that leaves nothing to do, with `signal` and `onProgress`. A failure sets `afterSyncError`,
+ *   which stays until a run resolves true.
  * @param {() => void} [options.onStatusChange] Tells that `getSyncStatus` may have changed.
  */
 export const createSyncScheduler = ({ context, timers, appState, afterSync, onStatusChange }) => {
@@ -65,8 +66,7 @@ export const createSyncScheduler = ({ context, timers, appState, afterSync, onSt
 
   const runAfterSync = async (options) => {
     try {
-      await afterSync(context, options);
-      store.setState({ afterSyncError: null });
+      if (await afterSync(context, options)) store.setState({ afterSyncError: null });
     } catch (error) {
       if (!options.signal.aborted) store.setState({ afterSyncError: error });
     }

@@ -8,9 +8,10 @@ const FILE_TEXT =
 
 const chooseFile = async (text) => {
   const app = await openSettings("Import customers");
-  app.adapters.documentPicker.setNextFiles([
-    { name: "list.csv", bytes: new TextEncoder().encode(text) },
-  ]);
+  app.adapters.documentPicker.setNextFile({
+    name: "list.csv",
+    bytes: new TextEncoder().encode(text),
+  });
   await app.tap("Choose a file");
   return app;
 };

@@ -1,17 +1,23 @@
-/** Returns the files given to `setNextFiles([{ name, bytes }])` once; otherwise the user cancels. */
-export const createFakeDocumentPicker = () => {
-  let nextFiles = [];
+/** Returns what the document picker returns for a file with this content. */
+export const createPickedFile = ({ name, bytes }) => ({
+  name,
+  sizeBytes: bytes.length,
+  readBytes: async () => bytes,
+  readRange: async (offset, length) => bytes.slice(offset, offset + length),
+});
 
-  const pickFiles = async () =>
-    nextFiles
-      .splice(0)
-      .map(({ name, bytes }) => ({ name, sizeBytes: bytes.length, readBytes: async () => bytes }));
+/** Returns the file given to `setNextFile({ name, bytes })` once; otherwise the user cancels. */
+export const createFakeDocumentPicker = () => {
+  let nextFile = null;
 
   return {
-    pickFiles,
-    pickFile: async () => (await pickFiles())[0] ?? null,
-    setNextFiles: (files) => {
-      nextFiles = [...files];
+    pickFile: async () => {
+      const file = nextFile;
+      nextFile = null;
+      return file;
+    },
+    setNextFile: (file) => {
+      nextFile = createPickedFile(file);
     },
   };
 };

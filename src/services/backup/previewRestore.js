@@ -1,0 +1,78 @@
+import { runRead } from "../database/runService";
+import { PERMISSIONS } from "../permissions";
+import { RuleError } from "../RuleError";
+import { findLocalBusiness } from "../sync/businesses";
+import { getAccountEmail, requireOwnerIfSetUp } from "../sync/connection";
+import { throwIfCancelled } from "../sync/driveRequests";
+import { runSync } from "../sync/runSync";
+import { readSyncState } from "../sync/syncState";
+import { readManifest } from "./unpackBackup";
+
+/**
+ * Counts the records made after `since` (epoch ms; by default all of them).
+ * @returns {Promise<{ orderCount: number, paymentCount: number }>}
+ */
+export const countRecords = async (context, { since = 0 } = {}) => {
+  await runRead(context, PERMISSIONS.manageBusiness, () => {});
+  return context.database.readConcurrently((reader) =>
+    reader.get(
+      `SELECT (SELECT count(invoice_no) FROM order_summaries WHERE created_at > $since) order_count,
+              (SELECT count(*) FROM current_revisions
+               WHERE source_type = 'payment' AND NOT is_void AND created_at > $since) payment_count`,
+      { since },
+    ),
+  );
+};
+
+/** Returns whether the sync succeeded. No failure blocks a restore, which may be its remedy. */
+const attemptSync = async (context, options) => {
+  try {
+    await runSync(context, options);
+    return true;
+  } catch {
+    throwIfCancelled(options);
+    return false;
+  }
+};
+
+/** Returns the time up to which this phone's records are known to be on Drive. */
+const getSyncedUntil = async (context) => {
+  const { markerFileId, lastSyncedAt } = await readSyncState(context);
+  return (markerFileId && lastSyncedAt) ?? 0;
+};
+
+const assessLoss = async (context, { manifest, isConnected, options }) => {
+  const business = await findLocalBusiness(context);
+  if (!business) return null;
+
+  if (business.id !== manifest.businessId) {
+    const counts = await countRecords(context);
+    if (counts.orderCount === 0) return { scope: "business", name: business.name, ...counts };
+    throw new RuleError("BACKUP_OTHER_BUSINESS", { name: manifest.businessName });
+  }
+  if (!isConnected) {
+    return {
+      scope: "sinceBackup",
+      ...(await countRecords(context, { since: manifest.createdAt })),
+    };
+  }
+  if (await attemptSync(context, options)) return { scope: "none" };
+  const since = Math.max(manifest.createdAt, await getSyncedUntil(context));
+  return { scope: "sinceSync", ...(await countRecords(context, { since })) };
+};
+
+/**
+ * Reads a backup's manifest, syncs if Drive is connected, and finds what a restore would lose.
+ * Throws BACKUP_OTHER_BUSINESS if this phone has orders of a different business.
+ * @param {import("./progress").TaskOptions & { source: object }} input
+ * @returns {Promise<{ source: object, manifest: object, isConnected: boolean, loss: ?object }>}
+ *   `loss` is null on a phone without a business. Its `scope` is "none" or, with the result of
+ *   `countRecords`, "sinceSync", "sinceBackup" or "business" (which adds the business's `name`).
+ */
+export const previewRestore = async (context, { source, ...options }) => {
+  await requireOwnerIfSetUp(context);
+  const manifest = await readManifest(context, { source, ...options });
+  const isConnected = (await getAccountEmail(context)) !== null;
+  const loss = await assessLoss(context, { manifest, isConnected, options });
+  return { source, manifest, isConnected, loss };
+};
