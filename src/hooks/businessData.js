@@ -3,6 +3,7 @@ import { useCallback, useEffect, useRef, useState } from "react";
 
 import { useAdapters } from "../context/AdaptersContext";
 import { createSessionStore } from "../context/SessionContext";
+import { openRecoveryData } from "../services/database/openBusinessData";
 
 // The database is local: nothing waits for a network, and data is fresh until the next commit.
 // Results are dropped on unmount, so a form never starts from outdated values.
@@ -50,3 +51,5 @@ export const useBusinessRuntime = (openData) => {
 
   return { ...result, reopen };
 };
+
+export const useRecoveryRuntime = () => useBusinessRuntime(openRecoveryData);

@@ -42,11 +42,14 @@ export const useBriefSync = () => {
   return isConnected && !isFinished;
 };
 
-/** As `useServiceMutation`, after cancelling any sync and with none running meanwhile. */
-const useExclusiveMutation = (service, options) => {
+/**
+ * As `useServiceMutation`, after cancelling any sync and with none running meanwhile. The service's
+ * input gains the scheduler's `signal` and `onProgress`.
+ */
+export const useExclusiveMutation = (service, options) => {
   const { runExclusive } = useSyncScheduler();
   const runService = useCallback(
-    (context, input) => runExclusive(() => service(context, input)),
+    (context, input) => runExclusive((task) => service(context, { ...input, ...task })),
     [runExclusive, service],
   );
   return useServiceMutation(runService, options);

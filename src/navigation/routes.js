@@ -1,4 +1,5 @@
 import { accountsRoutes } from "../components/accounts/routes";
+import { backupRoutes } from "../components/backup/routes";
 import { customerImportRoutes } from "../components/customerImport/routes";
 import { customersRoutes } from "../components/customers/routes";
 import { homeRoutes } from "../components/home/routes";
@@ -12,7 +13,6 @@ import { printingRoutes } from "../components/printing/routes";
 import { reportsRoutes } from "../components/reports/routes";
 import { scanRoutes } from "../components/scan/routes";
 import { settingsRoutes } from "../components/settings/routes";
-import { syncRoutes } from "../components/sync/routes";
 import { canRequest } from "../services/permissions";
 
 // Tab buttons appear in this order.
@@ -23,6 +23,7 @@ const ROUTES = [
   ...accountsRoutes,
   ...reportsRoutes,
   ...moreRoutes,
+  ...backupRoutes,
   ...customerImportRoutes,
   ...invoicesRoutes,
   ...newOrderRoutes,
@@ -31,7 +32,6 @@ const ROUTES = [
   ...printingRoutes,
   ...scanRoutes,
   ...settingsRoutes,
-  ...syncRoutes,
 ];
 
 /**

@@ -4,9 +4,10 @@ import { spacing } from "../../styles/theme";
 import { EmptyState } from "../shared";
 
 /** Fills the window with an EmptyState when the app cannot show its own screens. */
-const FailureScreen = (props) => (
+const FailureScreen = ({ children, ...emptyStateProps }) => (
   <View style={styles.screen}>
-    <EmptyState {...props} />
+    <EmptyState {...emptyStateProps} />
+    {children}
   </View>
 );
 

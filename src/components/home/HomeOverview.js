@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useOpenTab } from "../../hooks/navigation";
 import { usePermission } from "../../hooks/services";
 import { PERMISSIONS } from "../../services/permissions";
+import BackupReminder from "../backup/BackupReminder";
 import { Banner, SectionTitle } from "../shared";
 import AmountTiles from "./AmountTiles";
 import HomeActions from "./HomeActions";
@@ -36,6 +37,7 @@ const HomeOverview = ({ summary: { amounts, stageCounts, overdueCount } }) => {
           onPress={() => openTab("Orders", { filter: "overdue" })}
         />
       )}
+      {isOwner && <BackupReminder />}
     </>
   );
 };

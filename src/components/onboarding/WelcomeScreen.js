@@ -15,7 +15,14 @@ const FEATURES = [
 const WelcomeScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const footer = (
-    <Button label={t("onboarding.start")} onPress={() => navigation.navigate("Setup")} />
+    <>
+      <Button label={t("onboarding.start")} onPress={() => navigation.navigate("Setup")} />
+      <Button
+        variant="secondary"
+        label={t("backup.join.title")}
+        onPress={() => navigation.navigate("JoinBusiness")}
+      />
+    </>
   );
 
   return (

@@ -1,3 +1,4 @@
+import JoinBusinessScreen from "../backup/JoinBusinessScreen";
 import SetupScreen from "./SetupScreen";
 import WelcomeScreen from "./WelcomeScreen";
 
@@ -5,4 +6,5 @@ import WelcomeScreen from "./WelcomeScreen";
 export const onboardingRoutes = [
   { name: "Welcome", component: WelcomeScreen },
   { name: "Setup", component: SetupScreen, options: { gestureEnabled: false } },
+  { name: "JoinBusiness", component: JoinBusinessScreen },
 ];

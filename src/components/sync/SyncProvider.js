@@ -7,6 +7,7 @@ import { useBusinessData } from "../../context/BusinessDataContext";
 import { SyncSchedulerContext } from "../../context/SyncSchedulerContext";
 import { subscribeToAppState } from "../../hooks/focus";
 import { SYNC_STATUS_KEY } from "../../hooks/sync";
+import { runDueBackup } from "../../services/backup/runDueBackup";
 import { createSyncScheduler } from "../../services/sync/syncScheduler";
 
 const appState = {
@@ -26,6 +27,7 @@ const SyncProvider = ({ children }) => {
         context: { ...adapters, database, device },
         timers: globalThis,
         appState,
+        afterSync: runDueBackup,
         onStatusChange: () => {
           queryClient.invalidateQueries({ queryKey: [SYNC_STATUS_KEY] });
         },

@@ -1,0 +1,59 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Portal } from "react-native-paper";
+
+import { useRecoveryRuntime } from "../../hooks/businessData";
+import { useBackButton } from "../../hooks/navigation";
+import JoinBusinessScreen from "../backup/JoinBusinessScreen";
+import { Button } from "../shared";
+import SyncProvider from "../sync/SyncProvider";
+import FailureScreen from "./FailureScreen";
+import RuntimeProvider from "./RuntimeProvider";
+
+const RecoveryScreen = ({ runtime, reopen, onBack }) => {
+  useBackButton(onBack);
+
+  return (
+    <RuntimeProvider runtime={runtime} reopen={reopen}>
+      <SyncProvider>
+        <Portal.Host>
+          <JoinBusinessScreen onBack={onBack} />
+        </Portal.Host>
+      </SyncProvider>
+    </RuntimeProvider>
+  );
+};
+
+/** Offers a retry and a restore. A restore keeps the file that does not open as the safety copy. */
+const OpenFailureScreen = ({ error, reopen }) => {
+  const { t } = useTranslation();
+  const { runtime } = useRecoveryRuntime();
+  const [isRestoring, setIsRestoring] = useState(false);
+  // The data of a newer version is intact, and an older backup would only lose part of it.
+  const canRestore = Boolean(runtime) && error.code !== "DATABASE_TOO_NEW";
+
+  if (isRestoring) {
+    return (
+      <RecoveryScreen runtime={runtime} reopen={reopen} onBack={() => setIsRestoring(false)} />
+    );
+  }
+  return (
+    <FailureScreen
+      icon="database-alert-outline"
+      title={t("app.openFailureTitle")}
+      message={t([`errors.${error.code}`, "app.openFailureMessage"], error.parameters)}
+      actionLabel={t("common.retry")}
+      onAction={reopen}
+    >
+      {canRestore && (
+        <Button
+          variant="text"
+          label={t("backup.restore.title")}
+          onPress={() => setIsRestoring(true)}
+        />
+      )}
+    </FailureScreen>
+  );
+};
+
+export default OpenFailureScreen;

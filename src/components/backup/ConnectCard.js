@@ -1,0 +1,19 @@
+import { useTranslation } from "react-i18next";
+
+import { EmptyState, ListCard } from "../shared";
+
+const ConnectCard = () => {
+  const { t } = useTranslation();
+
+  return (
+    <ListCard>
+      <EmptyState
+        icon="cloud-lock-outline"
+        title={t("backup.connect.title")}
+        message={t("backup.connect.message")}
+      />
+    </ListCard>
+  );
+};
+
+export default ConnectCard;
