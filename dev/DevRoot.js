@@ -8,17 +8,19 @@ import App from "../src/App";
 import { createI18n } from "../src/locales/i18n";
 import { FONT_ASSETS } from "../src/styles/fonts";
 import { paperSettings, paperTheme } from "../src/styles/libraryThemes";
-import { applyReset, hasBusiness } from "./devData";
+import { applyReset, hasBusiness, openDevData } from "./devData";
 import DevFrame from "./panel/DevFrame";
 import DevPanel from "./panel/DevPanel";
 import StartScreen from "./panel/StartScreen";
 import { createStandIns } from "./standIns";
+import { createDeviceStandIns } from "./standIns/device";
 
 const i18n = createI18n();
 
 const prepareLaunch = async () => {
-  const adapters = await createStandIns();
-  await applyReset(adapters);
+  const host = await createDeviceStandIns();
+  await applyReset(host);
+  const adapters = await createStandIns(host);
   // If the database does not open, App shows its own screen for that.
   return { adapters, isStarted: await hasBusiness(adapters).catch(() => true) };
 };
@@ -37,7 +39,7 @@ const DevRoot = () => {
         <PaperProvider theme={paperTheme} settings={paperSettings}>
           <DevFrame panel={<DevPanel adapters={adapters} />}>
             {isStarted ? (
-              <App adapters={adapters} />
+              <App adapters={adapters} openData={openDevData} />
             ) : (
               <StartScreen
                 adapters={adapters}

@@ -7,14 +7,15 @@ import TestLoginList from "./TestLoginList";
 const DevPanel = ({ adapters }) => (
   <Screen isTab leading="none" title="Dev panel" subtitle="Not part of the released app">
     <TestLoginList />
-    <PrintingSection adapters={adapters} />
     <DriveSection adapters={adapters} />
+    <SectionTitle title="Printing and sharing" />
+    <PrintingSection adapters={adapters} />
     <SectionTitle title="Data" />
     <Button
       variant="danger"
       size="small"
       label="Delete all data"
-      onPress={() => requestReset(adapters)}
+      onPress={() => requestReset(adapters.host)}
     />
   </Screen>
 );

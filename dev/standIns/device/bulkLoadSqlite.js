@@ -1,18 +1,10 @@
 import { Asset } from "expo-asset";
-import { backupDatabaseAsync, deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+
+import { importDatabase } from "./browserSqlite";
 
 const loadSqlJs = () => {
   const { uri } = Asset.fromModule(require("sql.js/dist/sql-wasm-browser.wasm"));
   return require("sql.js/dist/sql-wasm-browser.js")({ locateFile: () => uri });
-};
-
-/** Replaces the content of the browser's database `name` with the bytes of a SQLite file. */
-const replaceDatabase = async (name, bytes) => {
-  const sourceDatabase = await deserializeDatabaseAsync(bytes);
-  const destDatabase = await openDatabaseAsync(name, { useNewConnection: true });
-  await backupDatabaseAsync({ sourceDatabase, destDatabase });
-  await sourceDatabase.closeAsync();
-  await destDatabase.closeAsync();
 };
 
 /**
@@ -46,7 +38,7 @@ export const bulkLoadSqlite = {
         return { changes: database.getRowsModified() };
       },
       getAllAsync: executeStatement,
-      closeAsync: () => replaceDatabase(name, database.export()),
+      closeAsync: () => importDatabase(name, database.export()),
     };
   },
 };

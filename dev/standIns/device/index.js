@@ -1,31 +1,16 @@
-import { deleteDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 
 import { createDeviceAdapters } from "../../../src/adapters/device";
-import { openCachingConnection } from "../../../src/adapters/device/sqlite";
 import { createBrowserCamera } from "./browserCamera";
 import BrowserDatePicker from "./BrowserDatePicker";
 import { browserDocumentPicker } from "./browserDocumentPicker";
 import { createBrowserFiles } from "./browserFiles";
+import { createBrowserSqlite } from "./browserSqlite";
 
 const skipFeedback = async () => {};
 
-// File access is slow in a browser, so SQLite keeps its cache and temporary files in memory.
-const openBrowserConnection = async (name) => {
-  const connection = await openCachingConnection(name);
-  await connection.execAsync(
-    "PRAGMA locking_mode = EXCLUSIVE; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000",
-  );
-  return connection;
-};
-
 const createBrowserStandIns = async () => ({
-  // The browser's SQLite has no WAL mode and allows one connection a database.
-  sqlite: {
-    supportsConcurrentReads: false,
-    openConnection: openBrowserConnection,
-    deleteDatabase: deleteDatabaseAsync,
-  },
+  sqlite: createBrowserSqlite(),
   files: createBrowserFiles(),
   camera: await createBrowserCamera(),
   haptics: {

@@ -11,12 +11,13 @@ const toDriveFile = ({ id, name, bytes, createdAt }) => ({
 
 /**
  * Google's side of the fake: one in-memory appDataFolder for each account.
- * @param {{ clock?: { now: () => number } }} options `clock` is Drive's time, not a device's.
+ * @param {{ clock?: { now: () => number }, state?: object }} options `clock` is Drive's time, not
+ *   a device's. `state` is from `getState` of an earlier backend.
  */
-export const createFakeDriveBackend = ({ clock = Date } = {}) => {
-  const records = new Map();
+export const createFakeDriveBackend = ({ clock = Date, state } = {}) => {
+  const records = new Map(state?.records.map((record) => [record.id, record]));
   let staleEntries = [];
-  let createdCount = 0;
+  let createdCount = state?.createdCount ?? 0;
   let listingLagMs = 0;
   let quotaBytes = Infinity;
 
@@ -74,6 +75,7 @@ export const createFakeDriveBackend = ({ clock = Date } = {}) => {
       return records.delete(fileId);
     },
 
+    getState: () => ({ records: [...records.values()], createdCount }),
     /** Returns an account's files with their mutable `bytes`, regardless of the listing lag. */
     getFiles: (email = DEFAULT_ACCOUNT_EMAIL) =>
       getAccountRecords(email).map((record) => ({ ...toDriveFile(record), bytes: record.bytes })),

@@ -1,0 +1,23 @@
+import { DRIVE_ERROR_CODES } from "../../../src/services/sync/DriveError";
+
+export const DRIVE_FAULT_KEY = "dev.driveFault";
+const SLOW_LATENCY_MS = 1500;
+
+export const DRIVE_FAULTS = {
+  none: { label: "Works" },
+  slow: { label: "Slow", latencyMs: SLOW_LATENCY_MS },
+  mobileData: { label: "Mobile data", isWifi: false },
+  offline: { label: "Offline", isOnline: false },
+  full: { label: "Full", quotaBytes: 0 },
+  unavailable: { label: "Not answering", errorCode: DRIVE_ERROR_CODES.unavailable },
+};
+
+export const applyFault = ({ drive, network }, faultName) => {
+  const fault = DRIVE_FAULTS[faultName];
+  const { latencyMs = 0, quotaBytes = Infinity, isOnline = true, isWifi = true } = fault;
+  drive.clearFaults();
+  if (fault.errorCode) drive.injectFault({ code: fault.errorCode, count: Infinity });
+  drive.setLatencyMs(latencyMs);
+  drive.backend.setQuotaBytes(quotaBytes);
+  network.setState({ isOnline, isWifi });
+};

@@ -1,0 +1,156 @@
+// Connecting and restoring change a shop, so each scene starts in an empty browser profile.
+import { DEVICE_NAME_KEY } from "../../dev/standIns/device/simulatedDevices";
+import { DRIVE_FAULT_KEY } from "../../dev/standIns/drive/faults";
+
+const LONG_TASK = { timeout: 120_000 };
+const BUSINESS_NAME = "Sample Dry Cleaners";
+
+/** Sets what the dev panel would, and reloads. */
+const relaunchWith = async ({ page }, key, value) => {
+  await page.evaluate((entry) => localStorage.setItem(...entry), [key, value]);
+  await page.reload();
+};
+
+const startDemoShop = async ({ page, openDemoShop, signIn }) => {
+  await page.reload();
+  await openDemoShop();
+  await signIn("owner");
+};
+
+const openBackupScreen = async ({ t, tap }) => {
+  await tap(t("more.title"));
+  await tap(t("settings.title"));
+  await tap(t("backup.title"));
+};
+
+const waitForBackup = ({ t, waitForText }) =>
+  waitForText(new RegExp(t("backup.drive.lastBackup", { time: "\\d.*" })), LONG_TASK);
+
+const pickFile = async ({ page, t, tap }, file) => {
+  const fileChooser = page.waitForEvent("filechooser");
+  await tap(t("backup.file.restore"));
+  await (await fileChooser).setFiles(file);
+};
+
+const showDriveBackups = async (app) => {
+  const { capture, t, tap, waitForText } = app;
+  await capture("reminder");
+  await openBackupScreen(app);
+  await capture("disconnected");
+  await tap(t("backup.connect.action"));
+  await waitForText(t("sync.steps.preparing"));
+  await capture("first-sync");
+  await waitForBackup(app);
+  await capture("connected");
+  await tap(t("backup.drive.restore"));
+  await capture("list");
+  await tap(t("backup.drive.newest"));
+  await waitForText(t("backup.restore.confirmTitle"));
+  await capture("confirm-restore");
+  await tap(t("backup.restore.confirm"));
+  await capture("restoring");
+  await waitForText(t("auth.instruction"), LONG_TASK);
+};
+
+const showJoin = async (app) => {
+  const { capture, fill, page, signIn, startEmpty, t, tap, waitForText } = app;
+  await relaunchWith(app, DEVICE_NAME_KEY, "B");
+  await startEmpty();
+  await tap(t("backup.join.title"));
+  await capture("join");
+  await tap(t("backup.join.signIn"));
+  await capture("join-choose");
+  await tap(BUSINESS_NAME);
+  await waitForText(t("auth.instruction"), LONG_TASK);
+  await signIn("owner");
+  await openBackupScreen(app);
+  await tap(t("backup.phones.current"));
+  await fill(t("common.name"), "Workshop");
+  await capture("rename-phone");
+  await tap(t("common.save"));
+  await page.getByText(t("backup.disconnect.action")).scrollIntoViewIfNeeded();
+  await capture("phones");
+};
+
+const showFailures = async (app) => {
+  const { capture, signIn, t, tap, waitForText } = app;
+  await relaunchWith(app, DEVICE_NAME_KEY, "A");
+  for (const [faultName, stateKey] of [
+    ["full", "unfinished"],
+    ["offline", "queuedOffline"],
+  ]) {
+    await relaunchWith(app, DRIVE_FAULT_KEY, faultName);
+    await signIn("owner");
+    await openBackupScreen(app);
+    await tap(t("backup.drive.backUp"));
+    await waitForText(t(`backup.drive.${stateKey}`), LONG_TASK);
+    await capture(faultName);
+  }
+  await tap(t("backup.disconnect.action"));
+  await capture("disconnect");
+};
+
+export const scenes = [
+  {
+    name: "drive",
+    isEmpty: true,
+    run: async (app) => {
+      await startDemoShop(app);
+      await showDriveBackups(app);
+      await app.signIn("owner");
+      await openBackupScreen(app);
+      await waitForBackup(app);
+      await showJoin(app);
+      await showFailures(app);
+    },
+  },
+  {
+    name: "file",
+    isEmpty: true,
+    run: async (app) => {
+      const { capture, page, t, tap, waitForText } = app;
+      await tap(t("backup.join.title"));
+      await tap(t("backup.join.signIn"));
+      await capture("join-empty");
+
+      await startDemoShop(app);
+      await openBackupScreen(app);
+      const download = page.waitForEvent("download", LONG_TASK);
+      await tap(t("backup.file.save"));
+      await capture("saving");
+      const backupPath = await (await download).path();
+
+      await pickFile(app, { name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("x") });
+      await capture("file-refused");
+      await tap(t("common.close"));
+      await pickFile(app, backupPath);
+      await waitForText(t("backup.restore.confirmTitle"));
+      await capture("confirm-file");
+      await tap(t("backup.restore.confirm"));
+      await waitForText(t("auth.instruction"), LONG_TASK);
+    },
+  },
+  {
+    name: "other-business",
+    isEmpty: true,
+    run: async (app) => {
+      const { capture, t, tap, waitForText } = app;
+      await startDemoShop(app);
+      await openBackupScreen(app);
+      await tap(t("backup.connect.action"));
+      await waitForBackup(app);
+
+      await relaunchWith(app, DEVICE_NAME_KEY, "B");
+      await startDemoShop(app);
+      await openBackupScreen(app);
+      await tap(t("backup.connect.action"));
+      await capture();
+      await tap(BUSINESS_NAME);
+      await capture("confirm-join");
+      await tap(t("backup.join.confirm"));
+      await tap(t("common.dismiss"));
+      await capture("confirm-stop");
+      await waitForText(t("auth.instruction"), LONG_TASK);
+    },
+  },
+];
