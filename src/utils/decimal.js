@@ -41,5 +41,8 @@ export const parsePercent = (text) =>
 /** Formats thousandths without trailing zeros: 4500 gives "4.5". */
 export const formatQuantity = (quantityThousandths) => String(quantityThousandths / 1000);
 
+/** Formats basis points as the initial text of a percentage field: 1250 gives "12.5". */
+export const formatPercentForInput = (basisPoints) => String(basisPoints / 100);
+
 /** Formats basis points: 1250 gives "12.5%". */
-export const formatPercent = (basisPoints) => `${basisPoints / 100}%`;
+export const formatPercent = (basisPoints) => `${formatPercentForInput(basisPoints)}%`;

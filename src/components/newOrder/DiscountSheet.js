@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useDraftTotals, useEditor, useEditorActions } from "../../context/OrderEditorContext";
 import { useFormSubmit } from "../../hooks/forms";
 import { validateDiscount } from "../../services/orders/invoiceRules";
-import { formatPercent, parsePercent } from "../../utils/decimal";
+import { formatPercentForInput, parsePercent } from "../../utils/decimal";
 import { formatPaiseForInput, parseAmount } from "../../utils/money";
 import { Button, ButtonRow, FormChoiceChips, FormNumberField, Sheet } from "../shared";
 
@@ -12,7 +12,7 @@ const NO_DISCOUNT = { discountPaise: 0, discountBasisPoints: 0 };
 
 const getFormValues = ({ discountPaise, discountBasisPoints }) =>
   discountBasisPoints > 0
-    ? { isPercent: true, discount: formatPercent(discountBasisPoints).replace("%", "") }
+    ? { isPercent: true, discount: formatPercentForInput(discountBasisPoints) }
     : { isPercent: false, discount: discountPaise > 0 ? formatPaiseForInput(discountPaise) : "" };
 
 const DiscountSheet = ({ onClose }) => {

@@ -3,11 +3,11 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { DEFAULT_GST_RATE_BASIS_POINTS } from "../../services/tax/gst";
-import { formatPercent, parsePercent } from "../../utils/decimal";
+import { formatPercentForInput, parsePercent } from "../../utils/decimal";
 import { normalizeGstin } from "../../utils/gstin";
 import { FormNumberField, FormTextField } from "../shared";
 
-const DEFAULT_GST_RATE = formatPercent(DEFAULT_GST_RATE_BASIS_POINTS).replace("%", "");
+const DEFAULT_GST_RATE = formatPercentForInput(DEFAULT_GST_RATE_BASIS_POINTS);
 
 /** The `gstin` and `taxRate` fields. The rate follows the GSTIN until the owner edits it. */
 const TaxFields = ({ form }) => {

@@ -5,12 +5,11 @@ import { useTranslation } from "react-i18next";
 import { useBusiness, useUpdateBusiness } from "../../../hooks/business";
 import { useStores } from "../../../hooks/stores";
 import { getInvoiceKind } from "../../../services/tax/gst";
-import { parsePercent } from "../../../utils/decimal";
+import { formatPercentForInput, parsePercent } from "../../../utils/decimal";
 import { normalizeGstin } from "../../../utils/gstin";
 import TaxFields from "../../onboarding/TaxFields";
 import { Banner, FormSwitchRow, ListCard, QueryScreen } from "../../shared";
 import FormScreen from "../FormScreen";
-import { formatPercentForInput } from "../percentInput";
 
 const TaxForm = ({ business }) => {
   const { t } = useTranslation();

@@ -5,11 +5,10 @@ import { useBusiness, useUpdateBusiness } from "../../../hooks/business";
 import { useFormat, useToday } from "../../../hooks/format";
 import { TURNAROUND_DAYS_RANGE } from "../../../services/business/businessFields";
 import { addDays } from "../../../utils/dates";
-import { parsePercent } from "../../../utils/decimal";
+import { formatPercentForInput, parsePercent } from "../../../utils/decimal";
 import { FormNumberField, ListCard, QueryScreen, Text } from "../../shared";
 import FormScreen from "../FormScreen";
 import FormStepperRow from "../FormStepperRow";
-import { formatPercentForInput } from "../percentInput";
 
 const TurnaroundForm = ({ business }) => {
   const { t } = useTranslation();
