@@ -1,7 +1,13 @@
 import { getLocales } from "expo-localization";
 import { useEffect, useState } from "react";
 
-import { createI18n, LANGUAGE_STORAGE_KEY } from "../locales/i18n";
+import { createI18n, LANGUAGE_STORAGE_KEY, LANGUAGES } from "../locales/i18n";
+
+/** Returns the first of the phone's preferred languages that has a catalog, or undefined. */
+const findPhoneLanguage = () =>
+  getLocales()
+    .map((locale) => locale.languageCode)
+    .find((languageCode) => LANGUAGES.some(({ code }) => code === languageCode));
 
 /** Creates the i18next instance in the stored language, or else the phone's. Null while loading. */
 export const useInitialI18n = ({ storage, clock }) => {
@@ -9,7 +15,7 @@ export const useInitialI18n = ({ storage, clock }) => {
 
   useEffect(() => {
     const initializeI18n = (storedLanguage) => {
-      const instance = createI18n(storedLanguage ?? getLocales()[0].languageCode, clock);
+      const instance = createI18n(storedLanguage ?? findPhoneLanguage(), clock);
       instance.on("languageChanged", (language) => storage.setItem(LANGUAGE_STORAGE_KEY, language));
       setI18n(instance);
     };
