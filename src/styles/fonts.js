@@ -33,9 +33,14 @@ const DEVANAGARI_FAMILIES = {
 // Vowel signs extend above and below the Latin line box, and Android clips them at its edges.
 const DEVANAGARI_LINE_HEIGHT_RATIO = 1.5;
 
-/** Returns the font style of an entry of `textVariants` for a language code. */
-export const getFontStyle = ({ fontSize, lineHeight, weight }, language) =>
-  language === "hi"
+const DEVANAGARI_LETTER = /[\u0904-\u0939]/;
+
+/**
+ * Returns the font style of an entry of `textVariants` for a language code. Inter has no Devanagari,
+ * so `text` in that script, such as a customer's name, gets the Hindi style in every language.
+ */
+export const getFontStyle = ({ fontSize, lineHeight, weight }, language, text = "") =>
+  language === "hi" || DEVANAGARI_LETTER.test(text)
     ? {
         fontFamily: DEVANAGARI_FAMILIES[weight],
         fontSize,

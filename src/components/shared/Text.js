@@ -21,7 +21,7 @@ const Text = ({
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        getFontStyle(textVariants[variant], i18n.language),
+        getFontStyle(textVariants[variant], i18n.language, String(textProps.children)),
         { color: color ?? getForegroundColor(tone), textAlign: align },
         isTabular && styles.tabular,
         style,

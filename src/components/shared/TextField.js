@@ -23,7 +23,7 @@ const TextField = ({
   const { i18n } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   // A line height on a single-line TextInput moves its text off center on iOS.
-  const { fontFamily, fontSize } = getFontStyle(textVariants.body, i18n.language);
+  const { fontFamily, fontSize } = getFontStyle(textVariants.body, i18n.language, inputProps.value);
 
   const handleFocus = (event) => {
     setIsFocused(true);
