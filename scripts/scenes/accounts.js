@@ -6,7 +6,7 @@ const openAccounts = async ({ tap, t }, controlKey) => {
 export const addRent = async ({ tap, fill, t }, amount) => {
   await tap(t("accounts.expense.add"));
   await fill(t("common.amount"), amount);
-  await tap("Rent");
+  await tap(t("starterNames.rent"));
   await tap(t("accounts.expense.save"));
 };
 

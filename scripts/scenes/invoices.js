@@ -1,3 +1,5 @@
+import { translateName } from "../../src/locales/translateName";
+
 const openFirstOrder = async ({ tap, t }, filter) => {
   await tap(t("orders.title"));
   await tap(new RegExp(`^${t("orders.filters.open.label")} \\d`));
@@ -9,7 +11,7 @@ const openFirstOrder = async ({ tap, t }, filter) => {
 export const saveOrder = async ({ tap, waitForText, t }, garments = ["Shirt"]) => {
   await tap(t("invoices.preview.newOrder"));
   await tap(/\d{5} \d{5}/);
-  for (const garment of garments) await tap(garment);
+  for (const garment of garments) await tap(translateName(t, garment));
   await tap(t("newOrder.save"));
   await waitForText(t("invoices.actions.printThermal"));
 };

@@ -28,7 +28,7 @@ export const scenes = [
     run: async (app) => {
       const { t, tap, fill, capture } = app;
       await startOrder(app, GARMENT_NAMES);
-      await tap(t("newOrder.line.edit", { name: "Saree" }));
+      await tap(t("newOrder.line.edit", { name: t("starterNames.saree") }));
       await tap(t("newOrder.line.addPhoto"));
       await takePhoto(app, "Near the border");
       await tap(t("photos.save"));
@@ -49,7 +49,7 @@ export const scenes = [
       await fill(t("newOrder.note.label"), "Call before delivery");
       await capture("note");
       await tap(t("common.done"));
-      await tap(t("newOrder.line.edit", { name: "Saree" }));
+      await tap(t("newOrder.line.edit", { name: t("starterNames.saree") }));
       await capture("line");
       await tap(t("common.damageKinds.stain"));
       await capture("line-photo");
@@ -74,7 +74,7 @@ export const scenes = [
       await fill(t("newOrder.line.priceEach"), "54,32,100.50");
       await capture("unlisted-garment");
       await tap(t("newOrder.line.add"));
-      await tap("By kg");
+      await tap(t("starterNames.byKg"));
       await tap(t("newOrder.mixedClothes"));
       await fill(t("newOrder.line.weight"), "4.5");
       await fill(t("newOrder.line.pieceCount"), "14");
@@ -111,7 +111,7 @@ export const scenes = [
       await tap(t("common.moreActions"));
       await tap(t("orders.menu.correct"));
       await capture();
-      await tap(t("common.decrease", { label: "Shirt" }));
+      await tap(t("common.decrease", { label: t("starterNames.shirt") }));
       await capture("correction-removal");
       await tap(t("newOrder.removal.confirm", { garmentCount: 1 }));
       await tap(t("common.save"));

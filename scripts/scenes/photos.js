@@ -6,7 +6,7 @@ export const scenes = [
     run: async (app) => {
       const { t, tap, capture } = app;
       await openSavedOrder(app, ["Shirt"]);
-      await tap("Shirt");
+      await tap(t("starterNames.shirt"));
       await tap(t("orders.garment.addPhoto"));
       await capture();
       await takePhoto(app, "Tea stain below the second button");

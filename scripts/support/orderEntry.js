@@ -1,4 +1,5 @@
 // Steps on the New order screen, for the driver of appDriver.js.
+import { translateName } from "../../src/locales/translateName";
 
 const PHONE_NUMBER = /\d{5} \d{5}/;
 const INVOICE_NUMBER = /^KL-\w+-\d+$/;
@@ -7,7 +8,7 @@ const INVOICE_NUMBER = /^KL-\w+-\d+$/;
 export const startOrder = async ({ t, tap }, garmentNames) => {
   await tap(t("newOrder.title"));
   await tap(PHONE_NUMBER);
-  for (const name of garmentNames) await tap(name);
+  for (const name of garmentNames) await tap(translateName(t, name));
 };
 
 /** Closes New order without leaving a draft for the next scene. */

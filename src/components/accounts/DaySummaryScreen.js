@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useDaySummary } from "../../hooks/drawer";
 import { useFormat, useToday } from "../../hooks/format";
 import { usePermission } from "../../hooks/services";
+import { translateName } from "../../locales/translateName";
 import { PERMISSIONS } from "../../services/permissions";
 import { PAYMENT_METHOD_ICONS } from "../../styles/theme";
 import { formatPaise, formatPaiseCompact } from "../../utils/money";
@@ -73,7 +74,9 @@ const DaySummary = ({ summary }) => {
   const personRows = summary.people.map((row) => ({ ...row, label: row.name }));
   const expenseRows = summary.expenses.map((row) => ({
     ...row,
-    label: [row.name, t(`accounts.names.${row.paidFrom}`), row.note].filter(Boolean).join(" · "),
+    label: [translateName(t, row.name), t(`accounts.names.${row.paidFrom}`), row.note]
+      .filter(Boolean)
+      .join(" · "),
   }));
   const cashRows = [
     { label: t("accounts.daySummary.openingCash"), amountPaise: summary.openingCashPaise },

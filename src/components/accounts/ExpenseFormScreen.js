@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { useExpenseCategories } from "../../hooks/catalog";
 import { usePermission } from "../../hooks/services";
+import { translateName } from "../../locales/translateName";
 import { PERMISSIONS } from "../../services/permissions";
 import { Banner, FormChoiceChips, QueryState } from "../shared";
 import CashDocumentForm from "./CashDocumentForm";
@@ -21,7 +22,7 @@ const ExpenseFields = ({ control, document }) => {
       label={t("accounts.expense.category")}
       options={categories
         .filter(({ id, isArchived }) => !isArchived || id === document.accountId)
-        .map(({ id, name }) => ({ value: id, label: name }))}
+        .map(({ id, name }) => ({ value: id, label: translateName(t, name) }))}
     />
   );
 

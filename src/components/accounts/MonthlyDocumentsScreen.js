@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useMonthlyDocuments } from "../../hooks/accounts";
 import { useFormat, useToday } from "../../hooks/format";
+import { translateName } from "../../locales/translateName";
 import { spacing } from "../../styles/theme";
 import { formatPaiseCompact } from "../../utils/money";
 import StoreFilterChip from "../reports/StoreFilterChip";
@@ -22,8 +23,8 @@ const ExpenseTotals = ({ groups, totalPaise }) => {
       <AmountRow label={t("common.total")} amountPaise={totalPaise} emphasis="total" />
       {groups.map(({ id, name, amountPaise }) => (
         <View key={id}>
-          <AmountRow label={name} amountPaise={amountPaise} />
-          <ProgressBar label={name} progress={amountPaise / totalPaise} />
+          <AmountRow label={translateName(t, name)} amountPaise={amountPaise} />
+          <ProgressBar label={translateName(t, name)} progress={amountPaise / totalPaise} />
         </View>
       ))}
     </Card>

@@ -1,3 +1,4 @@
+import { translateName } from "../../locales/translateName";
 import { PAYMENT_METHOD_ICONS } from "../../styles/theme";
 
 export const EXPENSE_APPEARANCE = { icon: "receipt-text-minus-outline", tone: "coral" };
@@ -39,7 +40,7 @@ const DESCRIBERS = {
     tone: "primary",
   }),
   expense: (t, { categoryName, method }) => ({
-    title: categoryName,
+    title: translateName(t, categoryName),
     label: t(`accounts.documents.expense.${method}`),
     ...EXPENSE_APPEARANCE,
   }),

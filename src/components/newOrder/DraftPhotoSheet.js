@@ -23,7 +23,7 @@ const DraftPhotoSheet = ({ line, photo, onClose }) => {
   return (
     <>
       <Sheet
-        title={describeGarment({ ...line, tagCode: photo.tagCode })}
+        title={describeGarment(t, { ...line, tagCode: photo.tagCode })}
         isTall
         isScrollable={false}
         onClose={onClose}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
+import { translateName } from "../../locales/translateName";
 import { isLineOfItem } from "../../services/drafts/draftLines";
 import { buildServiceMenu } from "../../services/drafts/serviceMenus";
 import { spacing } from "../../styles/theme";
@@ -61,7 +62,10 @@ const GarmentPicker = ({ catalog }) => {
     <>
       <ChoiceChips
         isWrapping={false}
-        options={catalog.services.map(({ id, name }) => ({ value: id, label: name }))}
+        options={catalog.services.map(({ id, name }) => ({
+          value: id,
+          label: translateName(t, name),
+        }))}
         value={service.id}
         onChange={setChosenServiceId}
       />

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
+import { translateName } from "../../locales/translateName";
 import { searchMenu } from "../../services/drafts/serviceMenus";
 import { spacing } from "../../styles/theme";
 import { normalizeLine } from "../../utils/text";
@@ -35,7 +36,7 @@ const GarmentSearchSheet = ({ menu, onClose }) => {
   );
 
   return (
-    <Sheet title={menu.serviceName} isTall isScrollable={false} onClose={onClose}>
+    <Sheet title={translateName(t, menu.serviceName)} isTall isScrollable={false} onClose={onClose}>
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
@@ -43,7 +44,7 @@ const GarmentSearchSheet = ({ menu, onClose }) => {
         style={styles.search}
       />
       <FlatList
-        data={searchMenu(menu, searchText)}
+        data={searchMenu(t, menu, searchText)}
         keyExtractor={(item) => item.garmentTypeId}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={12}
@@ -52,10 +53,10 @@ const GarmentSearchSheet = ({ menu, onClose }) => {
         ListFooterComponent={typedName ? unlistedRow : null}
         renderItem={({ item }) => (
           <ListRow
-            label={item.garmentName}
+            label={translateName(t, item.garmentName)}
             icon={item.icon}
             tone="neutral"
-            title={item.garmentName}
+            title={translateName(t, item.garmentName)}
             value={formatListPrice(t, item)}
             onPress={() => selectItem(item)}
           />

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
 import { useImportPhoto } from "../../hooks/photos";
+import { translateName } from "../../locales/translateName";
 import DamageCapture from "../photos/DamageCapture";
 import { Sheet } from "../shared";
 import { getItemName } from "./lineText";
@@ -22,7 +23,7 @@ const LineCameraSheet = ({ lineKey, onClose }) => {
   return (
     <Sheet
       title={t("photos.title")}
-      subtitle={[getItemName(t, line), line.serviceName].join(" · ")}
+      subtitle={[getItemName(t, line), translateName(t, line.serviceName)].join(" · ")}
       isTall
       isScrollable={false}
       hasChanges={hasUnsavedPhoto}

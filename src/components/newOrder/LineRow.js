@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
+import { translateName } from "../../locales/translateName";
 import { countPieces, selectPhotos, THOUSANDTHS_PER_UNIT } from "../../services/drafts/draftLines";
 import { calculateLineAmount } from "../../services/orders/invoiceTotals";
 import { spacing } from "../../styles/theme";
@@ -25,7 +26,7 @@ const describeLine = (t, line) => {
   const { pieceCount } = countPieces(line);
   const hasOwnPieceCount = line.unit === "kg" ? pieceCount > 1 : line.piecesPerGarment > 1;
   return [
-    line.serviceName,
+    translateName(t, line.serviceName),
     `${formatLineQuantity(t, line)} × ${formatPaiseCompact(line.unitPricePaise)}`,
     hasOwnPieceCount && t("common.pieceCount", { count: pieceCount }),
   ]

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useEditor, useEditorStore } from "../../context/OrderEditorContext";
 import { useFormSubmit } from "../../hooks/forms";
+import { translateName } from "../../locales/translateName";
 import { createLine, selectPhotos } from "../../services/drafts/draftLines";
 import PhotoRow from "../photos/PhotoRow";
 import { Button, ButtonRow, Chip, ChipRow, FormErrorBanner, Sheet } from "../shared";
@@ -53,7 +54,7 @@ const LineSheet = ({ line, onClose }) => {
             ? t("newOrder.line.otherGarment")
             : getItemName(t, line)
         }
-        subtitle={line.serviceName}
+        subtitle={translateName(t, line.serviceName)}
         hasChanges={form.formState.isDirty}
         onClose={onClose}
         footer={

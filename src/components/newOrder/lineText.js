@@ -1,8 +1,10 @@
+import { translateName } from "../../locales/translateName";
 import { formatQuantity } from "../../utils/decimal";
 import { formatPaiseCompact } from "../../utils/money";
 
 /** Returns the name of a line or a catalog item. A bag weighed by the kg may have none. */
-export const getItemName = (t, item) => item.garmentName ?? t("newOrder.mixedClothes");
+export const getItemName = (t, item) =>
+  translateName(t, item.garmentName) ?? t("newOrder.mixedClothes");
 
 /** Returns "₹90" or "₹79 a kg". */
 export const formatListPrice = (t, { unit, listPricePaise }) =>

@@ -1,7 +1,11 @@
+import { translateName } from "../../locales/translateName";
+
 /** Returns "Saree", or "Bag of 12 pieces" for the single tag of a line priced by weight. */
 export const formatGarmentName = (t, { garmentName, serviceName, isBag, linePieceCount }) =>
-  isBag ? t("orders.bag", { pieceCount: linePieceCount }) : (garmentName ?? serviceName);
+  isBag
+    ? t("orders.bag", { pieceCount: linePieceCount })
+    : translateName(t, garmentName ?? serviceName);
 
 /** Returns "Saree · Dry clean". */
 export const formatGarmentTitle = (t, garment) =>
-  [...new Set([formatGarmentName(t, garment), garment.serviceName])].join(" · ");
+  [...new Set([formatGarmentName(t, garment), translateName(t, garment.serviceName)])].join(" · ");

@@ -23,7 +23,7 @@ const DamageCameraScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={t("photos.title")}
-      subtitle={garmentQuery.data && describeGarment(garmentQuery.data)}
+      subtitle={garmentQuery.data && describeGarment(t, garmentQuery.data)}
       leading="close"
       isScrollable={false}
     >

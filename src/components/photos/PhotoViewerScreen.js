@@ -72,7 +72,7 @@ const PhotoViewerScreen = ({ navigation, route }) => {
   return (
     <Screen
       title={photo?.invoiceNo ?? t("photos.title")}
-      subtitle={photo && describeGarment(photo)}
+      subtitle={photo && describeGarment(t, photo)}
       leading="close"
       isScrollable={false}
       right={

@@ -1,5 +1,6 @@
+import { translateName } from "../../locales/translateName";
 import { formatTagCode } from "../../utils/tagCodes";
 
 /** Returns "Saree · 7KQ4 M2XD". A bag weighed by the kg is named after its service. */
-export const describeGarment = ({ garmentName, serviceName, tagCode }) =>
-  [garmentName ?? serviceName, formatTagCode(tagCode)].join(" · ");
+export const describeGarment = (t, { garmentName, serviceName, tagCode }) =>
+  [translateName(t, garmentName ?? serviceName), formatTagCode(tagCode)].join(" · ");

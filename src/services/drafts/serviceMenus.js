@@ -1,3 +1,4 @@
+import { translateName } from "../../locales/translateName";
 import { normalizeLine } from "../../utils/text";
 import { findOwnPrice, getListPrice } from "../catalog/getCatalog";
 
@@ -31,10 +32,15 @@ export const buildServiceMenu = (catalog, service) => {
 const normalizeForSearch = (text) =>
   normalizeLine(text)
     .toLowerCase()
-    .replace(/[ ,'’-]/g, "");
+    .replace(/[ ,'’-]|\u093c/g, "");
 
-/** Returns the menu's items whose name contains `searchText`, ignoring case and punctuation. */
-export const searchMenu = (menu, searchText) =>
+/**
+ * Returns the menu's items whose stored or translated name contains `searchText`, ignoring case,
+ * punctuation and the Devanagari nukta, which many people do not type.
+ */
+export const searchMenu = (t, menu, searchText) =>
   menu.items.filter((item) =>
-    normalizeForSearch(item.garmentName).includes(normalizeForSearch(searchText)),
+    [item.garmentName, translateName(t, item.garmentName)].some((name) =>
+      normalizeForSearch(name).includes(normalizeForSearch(searchText)),
+    ),
   );

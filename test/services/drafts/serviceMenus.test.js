@@ -1,3 +1,4 @@
+import { createI18n } from "../../../src/locales/i18n";
 import { buildServiceMenu, searchMenu } from "../../../src/services/drafts/serviceMenus";
 
 const PRESS = { id: "press", name: "Press", unit: "piece", defaultPricePaise: 1500 };
@@ -21,9 +22,10 @@ describe("searchMenu", () => {
   it.each([
     [" SHIRT ", ["Shirt", "T-shirt"]],
     ["t shirt", ["T-shirt"]],
+    ["टी शर्ट", ["T-shirt"]],
     ["tent", []],
   ])("should match %j to %j", (searchText, expected) => {
-    const items = searchMenu(buildServiceMenu(CATALOG, PRESS), searchText);
+    const items = searchMenu(createI18n("hi").t, buildServiceMenu(CATALOG, PRESS), searchText);
 
     expect(items.map((item) => item.garmentName)).toEqual(expected);
   });
