@@ -55,7 +55,7 @@ export const scenes = [
       await capture("marking-typed");
       await tap(t("scan.useCamera"));
       await capture();
-      await tap("Saree");
+      await tap(t("starterNames.saree"));
       await app.waitForText(t("orders.mark.packed"));
       await capture("scanned-garment");
     },
