@@ -1,3 +1,4 @@
+import { translateName } from "../../locales/translateName";
 import { getBusinessDate } from "../../utils/dates";
 import { formatQuantity } from "../../utils/decimal";
 import { formatPaiseWithoutSymbol } from "../../utils/money";
@@ -7,8 +8,11 @@ import { formatTagCode } from "../../utils/tagCodes";
 export const lowerInitial = (text) => (/^[A-Z][^A-Z]*$/.test(text) ? text.toLowerCase() : text);
 
 /** Returns "Shirt, dry clean", or the service alone for a line without a garment. */
-export const describeItem = ({ garmentName, serviceName }) =>
-  garmentName ? `${garmentName}, ${lowerInitial(serviceName)}` : serviceName;
+export const describeItem = (t, item) => {
+  const garmentName = translateName(t, item.garmentName);
+  const serviceName = translateName(t, item.serviceName);
+  return garmentName ? `${garmentName}, ${lowerInitial(serviceName)}` : serviceName;
+};
 
 const describeDamage = (photo, { line, order }, { t, formatShortDate }) => {
   const kind =
@@ -39,7 +43,7 @@ export const buildContentLines = ({ order, lines, photos }, locale) =>
     const quantityText = isByWeight ? locale.t("invoices.weight", { weight: quantity }) : quantity;
     const rate = formatPaiseWithoutSymbol(line.unitPricePaise);
     return {
-      description: describeItem(line),
+      description: describeItem(locale.t, line),
       sac: line.sac,
       quantity: quantityText,
       rate,

@@ -52,7 +52,7 @@ export const getStickers = (context, { orderId, tagCode }) =>
       const count = garment.pieceCount;
       const rows = [
         { text: customer.name, value: t("documents:sticker.position", position) },
-        { text: joinParts(describeItem(garment), count > 1 && t("common.pieceCount", { count })) },
+        { text: joinParts(describeItem(t, garment), count > 1 && t("common.pieceCount", { count })) },
         orderRow,
         { text: instructions },
       ];
