@@ -10,6 +10,8 @@ export const scenes = [
       await capture("more");
       await tap(t("about.title"));
       await capture("about");
+      await tap("MIT");
+      await capture("license");
     },
   },
   { name: "counter", role: "counter", run: ({ capture }) => capture() },
