@@ -158,8 +158,8 @@ describe("printInvoicePage", () => {
 });
 
 describe("sendInvoice", () => {
-  const send = async ({ orderId }, channel) => {
-    await sendInvoice(business.owner, { orderId, channel });
+  const send = async ({ orderId }, channel, language) => {
+    await sendInvoice(business.owner, { orderId, channel, language });
     return business.sharing.outbox.at(-1);
   };
 
@@ -199,6 +199,14 @@ describe("sendInvoice", () => {
       subject: "Invoice KL-MG-1 from Sample Dry Cleaners",
       file: { fileName: "KL-MG-1.pdf" },
     });
+  });
+
+  it("should attach an English invoice to a Hindi e-mail", async () => {
+    const { text, file } = await send(await createSampleOrder(business), "email", "hi");
+
+    expect(text).toContain("शर्ट, ड्राई क्लीन: 2 × 100.00 = 200.00");
+    expect(file.html).toContain("Shirt, dry clean");
+    expect(file.html).not.toMatch(/\p{Script=Devanagari}/u);
   });
 
   it("should use the customer's new number for an earlier invoice", async () => {
