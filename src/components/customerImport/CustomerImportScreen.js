@@ -74,11 +74,14 @@ const CustomerImportScreen = ({ navigation }) => {
   const footer = (
     <>
       <ErrorBanner error={filePicking.error} />
+      {filePicking.isPending && filePicking.progress > 0 && (
+        <ProgressBar progress={filePicking.progress} label={t("customerImport.reading")} />
+      )}
       <Button
         icon="file-delimited-outline"
         label={t("customerImport.chooseFile")}
         isBusy={filePicking.isPending}
-        onPress={filePicking.mutate}
+        onPress={() => filePicking.mutate()}
       />
     </>
   );

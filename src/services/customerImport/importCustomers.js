@@ -1,7 +1,7 @@
 import { sumBy } from "../../utils/collections";
 import { CUSTOMER_IS_VISIBLE, validateCustomer } from "../customers/customerRows";
 import { insertOpeningBalance } from "../customers/openingBalances";
-import { createId } from "../database/ids";
+import { deriveUnusedId } from "../database/ids";
 import { insertRows } from "../database/rows";
 import { runWrite } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
@@ -21,6 +21,15 @@ export const findStoredNames = async (reader, customers) => {
   return new Map(rows.map(({ phone, name }) => [phone, name]));
 };
 
+/**
+ * Two devices that import one file derive the same ids, so its customers and dues merge in a sync.
+ * The first id of a number may belong to a customer who was deleted or has changed their number.
+ */
+const deriveCustomerId = (reader, phone) =>
+  deriveUnusedId("customer", phone, (id) =>
+    reader.get("SELECT id FROM customers WHERE id = ?", [id]),
+  );
+
 const insertChunk = async (transaction, inputs) => {
   const customers = inputs.map(validateCustomer);
   const storedNames = await findStoredNames(transaction, customers);
@@ -29,7 +38,7 @@ const insertChunk = async (transaction, inputs) => {
   for (const [index, customer] of customers.entries()) {
     if (storedNames.has(customer.phone)) continue;
     storedNames.set(customer.phone, customer.name);
-    const customerId = createId(transaction);
+    const customerId = await deriveCustomerId(transaction, customer.phone);
     const amountPaise = validateAmount(inputs[index].openingBalancePaise);
     rows.push({ ...customer, id: customerId, createdAt: transaction.now });
     if (amountPaise > 0) openingBalances.push({ customerId, amountPaise });

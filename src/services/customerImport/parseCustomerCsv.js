@@ -83,35 +83,43 @@ const describeError = (error, rowNumber) => {
   return { rowNumber: error.parameters.rowNumber ?? rowNumber, code: error.code };
 };
 
-const parseTable = ({ columns, rows }, detailParsers) => {
+/**
+ * Yields `{ customer }` or `{ error: { rowNumber, code }, cells }` for each row of a table from
+ * `readCustomerTable`, so that a caller can pause between rows.
+ * @param {{ shouldReadDetails?: boolean }} [options] Also reads `address`, `gstin`, `notes` and the
+ *   preferences, where a row has them.
+ */
+export function* parseCustomerRows({ columns, rows }, { shouldReadDetails = false } = {}) {
   const columnsByField = groupColumnsByField(columns);
-  const customersByPhone = new Map();
-  const errors = [];
+  const phones = new Set();
   for (const { rowNumber, cells } of rows) {
     try {
       requireAlignedCells(columns, cells);
-      const customer = parseRow(columnsByField, cells, detailParsers);
-      if (customersByPhone.has(customer.phone)) throw new RuleError("PHONE_REPEATED");
-      customersByPhone.set(customer.phone, customer);
+      const customer = parseRow(columnsByField, cells, shouldReadDetails ? DETAIL_PARSERS : {});
+      if (phones.has(customer.phone)) throw new RuleError("PHONE_REPEATED");
+      phones.add(customer.phone);
+      yield { customer };
     } catch (error) {
-      errors.push(describeError(error, rowNumber));
+      yield { error: describeError(error, rowNumber), cells };
     }
   }
-  return { customers: [...customersByPhone.values()], errors };
-};
+}
 
 /**
  * Reads customers from a CSV file as Excel, Google Sheets or Google Contacts saves it. Each data row
  * gives either a customer or an error. A file that cannot be read gives one error and no customers.
  * @param {string} text
- * @param {{ shouldReadDetails?: boolean }} [options] Also reads `address`, `gstin`, `notes` and the
- *   preferences, where a row has them.
+ * @param {object} [options] As for `parseCustomerRows`.
  * @returns {{ customers: { name: string, phone: string, email: ?string,
  *   openingBalancePaise: number }[], errors: { rowNumber: number, code: string }[] }}
  */
-export const parseCustomerCsv = (text, { shouldReadDetails = false } = {}) => {
+export const parseCustomerCsv = (text, options) => {
   try {
-    return parseTable(readCustomerTable(text), shouldReadDetails ? DETAIL_PARSERS : {});
+    const results = [...parseCustomerRows(readCustomerTable(text), options)];
+    return {
+      customers: results.flatMap(({ customer }) => customer ?? []),
+      errors: results.flatMap(({ error }) => error ?? []),
+    };
   } catch (error) {
     return { customers: [], errors: [describeError(error, 1)] };
   }

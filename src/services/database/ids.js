@@ -14,3 +14,10 @@ export const createId = ({ clock, random }) =>
 /** Returns the id that every device computes from the same `parts`. */
 export const deriveId = (...parts) =>
   removeHyphens(createNameBasedUuid(parts.join("/"), ID_NAMESPACE));
+
+/** Returns `deriveId(kind, key)`, derived again from itself for as long as `isUsed(id)` holds. */
+export const deriveUnusedId = async (kind, key, isUsed) => {
+  let id = deriveId(kind, key);
+  while (await isUsed(id)) id = deriveId(kind, id);
+  return id;
+};

@@ -1,5 +1,6 @@
 import ReceiptPrinterEncoder from "@point-of-sale/receipt-printer-encoder";
 
+import { yieldToEventLoop } from "../../utils/eventLoop";
 import { concatenateBytes, createBitmap } from "./bitmaps";
 import { encodeBarcode, encodeQrCode } from "./codes";
 import { cacheRasterizer, convertToPrinterText } from "./printerText";
@@ -124,7 +125,7 @@ export const encodeEscPos = async (slips, { paper, rasterizer }) => {
   const parts = [];
   for (const blocks of slips) {
     parts.push(await encodeSlip(blocks, { paper, renderText }));
-    if (parts.length % SLIPS_PER_TASK === 0) await new Promise((resolve) => setTimeout(resolve));
+    if (parts.length % SLIPS_PER_TASK === 0) await yieldToEventLoop();
   }
   return concatenateBytes(parts);
 };

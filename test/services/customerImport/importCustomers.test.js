@@ -3,7 +3,11 @@ import { auditLedger } from "../../../src/services/audit/auditLedger";
 import { exportCustomers } from "../../../src/services/customerImport/exportCustomers";
 import { importCustomers } from "../../../src/services/customerImport/importCustomers";
 import { previewCustomerImport } from "../../../src/services/customerImport/previewCustomerImport";
-import { createCustomer, deleteCustomer } from "../../../src/services/customers/saveCustomer";
+import {
+  createCustomer,
+  deleteCustomer,
+  updateCustomer,
+} from "../../../src/services/customers/saveCustomer";
 import { createOrder } from "../../../src/services/orders/createOrder";
 import {
   addSecondStore,
@@ -77,6 +81,14 @@ describe("previewCustomerImport", () => {
     });
   });
 
+  it("should report progress while it checks the rows", async () => {
+    const rows = buildCustomers(1250).map(({ name, phone }) => `${name},${phone}`);
+    const file = buildFile(["Name,Phone", ...rows].join("\n"));
+    const onProgress = jest.fn();
+    await previewCustomerImport(owner, { file, onProgress });
+    expect(onProgress.mock.calls).toEqual([[0.4], [0.8]]);
+  });
+
   it("should read a file of exactly 10 MB", async () => {
     const { newCustomers } = await previewContent(owner, `${FILE_TEXT}\n`.padEnd(TEN_MEGABYTES));
     expect(newCustomers).toHaveLength(1);
@@ -114,6 +126,18 @@ describe("importCustomers", () => {
     const input = { customers: buildCustomers(3) };
     expect(await importCustomers(owner, input)).toEqual({ addedCount: 3, duesPaise: 150000 });
     expect(await importCustomers(owner, input)).toEqual({ addedCount: 0, duesPaise: 0 });
+  });
+
+  it.each([
+    ["was deleted", deleteCustomer],
+    ["has another number now", updateCustomer],
+  ])("should add a number whose imported customer %s", async (change, changeCustomer) => {
+    const business = await createTestBusiness();
+    const input = { customers: [{ name: "Meera", phone: "9000000001", openingBalancePaise: 0 }] };
+    await importCustomers(business.owner, input);
+    const [{ id }] = await selectRows(business, "SELECT id FROM customers WHERE name = 'Meera'");
+    await changeCustomer(business.owner, { customerId: id, name: "Meera", phone: "9000000002" });
+    expect(await importCustomers(business.owner, input)).toMatchObject({ addedCount: 1 });
   });
 
   it("should report progress after each transaction", async () => {

@@ -1,4 +1,5 @@
 import { auditLedger } from "../../../src/services/audit/auditLedger";
+import { importCustomers } from "../../../src/services/customerImport/importCustomers";
 import { setOpeningBalance } from "../../../src/services/customers/openingBalances";
 import { getCustomerRow } from "../../../src/services/customers/customerRows";
 import { deleteCustomer, updateCustomer } from "../../../src/services/customers/saveCustomer";
@@ -22,6 +23,7 @@ import {
   readBalance,
   readGarments,
   readSummary,
+  selectRows,
 } from "../../support/builders";
 import {
   addPhoto,
@@ -206,6 +208,19 @@ describe("two offline phones that change one customer", () => {
 });
 
 describe("two offline phones of one business", () => {
+  it("should keep one customer with one due when both import the same file", async () => {
+    const customers = [{ name: "Meera Nair", phone: "9000000001", openingBalancePaise: 50000 }];
+    await importCustomers(first.owner, { customers });
+    await importCustomers(second.owner, { customers });
+    await converge();
+
+    expect(await selectRows(first, "SELECT name FROM customers ORDER BY name")).toEqual([
+      { name: "Anita Rao" },
+      { name: "Meera Nair" },
+    ]);
+    expect(await readBalance(first, "receivables")).toBe(50000);
+  });
+
   it("should issue invoice numbers in separate series", async () => {
     const orders = [await createSampleOrder(first), await createSampleOrder(second)];
     await converge();
