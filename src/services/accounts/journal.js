@@ -2,7 +2,7 @@ import { groupBy } from "../../utils/collections";
 import { getDateBounds } from "../../utils/periods";
 import { createPage, PAGE_SIZE } from "../database/paging";
 import { runRead } from "../database/runService";
-import { listAccountMovements } from "../ledger/balances";
+import { listYearMovements } from "../ledger/financialYear";
 import { PERMISSIONS } from "../permissions";
 import { attachDocuments } from "./documentDetails";
 
@@ -80,8 +80,10 @@ export const listJournalEntries = (context, input = {}) =>
   });
 
 /**
- * Returns the accounts that have postings, with their movement in a period.
+ * Returns the accounts that have postings, with the figures that the trial balance shows for them.
  * @param {{ fromDate?: string, toDate?: string, storeId?: string }} input
  */
 export const listJournalAccounts = (context, input) =>
-  runRead(context, PERMISSIONS.manageBusiness, (reader) => listAccountMovements(reader, input));
+  runRead(context, PERMISSIONS.manageBusiness, async (reader) =>
+    (await listYearMovements(reader, input)).filter((row) => row.accountId),
+  );

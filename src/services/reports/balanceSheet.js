@@ -1,9 +1,9 @@
 import { sumBy } from "../../utils/collections";
 import { getFinancialYearStart } from "../../utils/dates";
 import { listAccountMovements } from "../ledger/balances";
-import { calculateProfitAndLoss, isProfitAccount } from "./profitAndLoss";
+import { EARLIER_PROFIT, isProfitAccount } from "../ledger/financialYear";
+import { calculateProfitAndLoss } from "./profitAndLoss";
 import { runReport } from "./scope";
-import { EARLIER_PROFIT } from "./trialBalance";
 
 const CURRENT_PROFIT = { computedName: "currentProfit", name: "Profit of this financial year" };
 

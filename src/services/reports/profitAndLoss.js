@@ -2,8 +2,6 @@ import { sumBy } from "../../utils/collections";
 import { listAccountMovements } from "../ledger/balances";
 import { runReport } from "./scope";
 
-export const isProfitAccount = ({ type }) => type === "income" || type === "expense";
-
 /** Returns the result of `getProfitAndLoss` from the rows of `listAccountMovements`. */
 export const calculateProfitAndLoss = (movements) => {
   const salesPaise = sumBy(

@@ -1,4 +1,4 @@
-import { listJournalEntries } from "../../../src/services/accounts/journal";
+import { listJournalAccounts, listJournalEntries } from "../../../src/services/accounts/journal";
 import { correctExpense } from "../../../src/services/expenses/saveExpense";
 import { cancelOrder } from "../../../src/services/orders/amendOrder";
 import { voidPayment } from "../../../src/services/payments/amendPayments";
@@ -80,5 +80,20 @@ describe("listJournalEntries", () => {
       toDate: "2027-01-05",
     };
     expect(await listEntries(filters)).toMatchObject([{ document: { note: "Expected" } }]);
+  });
+});
+
+describe("listJournalAccounts", () => {
+  it("should restart an expense account on 1 April and carry Cash forward", async () => {
+    const business = await createTestBusiness();
+    await addExpense(business, { businessDate: "2026-03-31", amountPaise: 10000 });
+    await addExpense(business, { businessDate: "2026-04-01", amountPaise: 20000 });
+    await addExpense(business, { businessDate: "2026-05-01", amountPaise: 40000 });
+
+    const period = { fromDate: "2026-05-01", toDate: "2026-05-31" };
+    expect(await listJournalAccounts(business.owner, period)).toMatchObject([
+      { name: "Cash", openingPaise: -30000, closingPaise: -70000 },
+      { name: "Rent", openingPaise: 20000, closingPaise: 60000 },
+    ]);
   });
 });

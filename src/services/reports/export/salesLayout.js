@@ -26,7 +26,7 @@ const CSV_COLUMNS = [
 ];
 
 /** Adds the fields that tell a credit note from an invoice in a table. */
-export const describeDocument = (document) => ({
+export const addDocumentType = (document) => ({
   ...document,
   documentType: document.isCreditNote ? "Credit note" : "Invoice",
   creditedInvoiceNo: document.isCreditNote ? document.invoiceNo : null,
@@ -71,7 +71,7 @@ const isLongPeriod = ({ fromDate, toDate }, { totals }) =>
 export const buildSalesLayout = async (context, input) => {
   if (input.format === "csv") {
     const readRows = (onBatch) =>
-      readSalesDocuments(context, input, (batch) => onBatch(batch.map(describeDocument)));
+      readSalesDocuments(context, input, (batch) => onBatch(batch.map(addDocumentType)));
     return { tables: [{ columns: CSV_COLUMNS, readRows }] };
   }
 

@@ -4,7 +4,7 @@ import { sumFields } from "../scope";
 import { getTaxReport, TAX_FIELDS } from "../taxReport";
 import { column } from "./columns";
 import { MAX_PDF_ROW_COUNT } from "./pdf";
-import { describeDocument } from "./salesLayout";
+import { addDocumentType } from "./salesLayout";
 
 const DOCUMENT_FIELDS = [...TAX_FIELDS, "totalPaise"];
 const RATE_COLUMN = column.rate("taxRateBasisPoints", "Rate");
@@ -86,7 +86,7 @@ const buildNumberTable = (numberRanges) => ({
     column.code("lastNo", "To"),
     column.count("issuedCount", "Issued"),
   ],
-  rows: numberRanges.map(describeDocument),
+  rows: numberRanges.map(addDocumentType),
   note: "A cancelled order keeps its invoice number and is reversed by a credit note.",
 });
 
