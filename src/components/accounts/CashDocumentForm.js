@@ -36,8 +36,13 @@ const LoadedForm = ({ sourceType, document, buildFieldValues, fieldsComponent: F
   const allowLeave = useDiscardGuard(formState.isDirty);
 
   const saveValues = async (values) => {
-    await saveDocument({ ...values, storeId, amountPaise: parseRupees(values.amount) });
-    confirmSuccess(t(`accounts.${sourceType}.saved`));
+    const saved = await saveDocument({
+      ...values,
+      storeId,
+      amountPaise: parseRupees(values.amount),
+    });
+    const messageName = saved.businessDate === today ? "saved" : "savedForDate";
+    confirmSuccess(t(`accounts.${sourceType}.${messageName}`, { date: saved.businessDate }));
     allowLeave();
     navigation.goBack();
   };

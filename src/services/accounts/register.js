@@ -47,7 +47,10 @@ export const readRegister = async (reader, { businessDate, storeId }) => {
     await attachDocuments(reader, entries),
     ({ document }) => document.paymentGroupId ?? document.id,
   );
-  const rows = [...groups.values()].map(mergePaymentGroup);
+  // A starting balance may be entered late, but the money was there first.
+  const rows = [...groups.values()]
+    .map(mergePaymentGroup)
+    .sort((left, right) => Number(right.isStartingBalance) - Number(left.isStartingBalance));
 
   const currentRows = rows.filter((row) => row.status === "current");
   const openingCashPaise = await getAccountBalance(reader, {

@@ -3,7 +3,7 @@
 import { deriveId } from "../database/ids";
 import { insertRow } from "../database/rows";
 import { runWrite } from "../database/runService";
-import { createDocument, reviseDocument } from "../ledger/documents";
+import { createDocument, reviseDocument, UNSTATED_REASON } from "../ledger/documents";
 import { refreshOrderSummary } from "../orders/orderSummaries";
 import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
@@ -64,6 +64,7 @@ export const setOpeningBalance = (context, input) =>
     if (amountPaise < settledPaise) {
       throw new RuleError("OPENING_BALANCE_BELOW_SETTLED", { settledPaise }, "amountPaise");
     }
-    await reviseDocument(transaction, buildDocument(order, amountPaise));
+    const correction = { ...buildDocument(order, amountPaise), reason: UNSTATED_REASON };
+    await reviseDocument(transaction, correction);
     return refreshOrderSummary(transaction, order.orderId);
   });

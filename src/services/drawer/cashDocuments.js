@@ -17,11 +17,17 @@ const calculateCashIn = (sourceType, detail) =>
     (line) => line.debitPaise - line.creditPaise,
   );
 
-/** Saves `detail` as a new document. `input` carries `explainsDrawerDifference`. */
+const getEarliestDate = (...dates) => dates.filter(Boolean).sort()[0];
+
+/**
+ * Saves `detail` as a new document. `input` carries `explainsDrawerDifference`. Cash that explains
+ * a count moved before it, so the document is dated no later than that count.
+ */
 export const createCashDocument = async (transaction, { sourceType, detail }, input) => {
   const amountPaise = calculateCashIn(sourceType, detail);
-  await explainDrawerDifference(transaction, { ...detail, amountPaise }, input);
-  return createDocument(transaction, { sourceType, detail });
+  const countDate = await explainDrawerDifference(transaction, { ...detail, amountPaise }, input);
+  const businessDate = getEarliestDate(detail.businessDate, countDate);
+  return createDocument(transaction, { sourceType, detail: { ...detail, businessDate } });
 };
 
 /** Replaces a document's detail, in the same store. `input` also carries `reason`. */
@@ -31,7 +37,7 @@ export const correctCashDocument = async (transaction, { sourceType, sourceId, d
   const { storeId } = previous;
   const movement = {
     storeId,
-    businessDate: [previous.businessDate, detail.businessDate].sort()[0],
+    businessDate: getEarliestDate(previous.businessDate, detail.businessDate),
     amountPaise: calculateCashIn(sourceType, detail) - calculateCashIn(sourceType, previous),
   };
   await explainDrawerDifference(transaction, movement, input);

@@ -27,15 +27,16 @@ const findExplainedCount = (reader, movement) =>
  * @param {{ storeId: string, businessDate: string, amountPaise: number }} movement `amountPaise`
  *   is positive for cash into the drawer.
  * @param {{ explainsDrawerDifference?: boolean }} input The user's answer.
+ * @returns {Promise<?string>} The business date of the corrected count, or null if there is none.
  */
 export const explainDrawerDifference = async (
   transaction,
   movement,
   { explainsDrawerDifference },
 ) => {
-  if (movement.amountPaise === 0 || explainsDrawerDifference === false) return;
+  if (movement.amountPaise === 0 || explainsDrawerDifference === false) return null;
   const found = await findExplainedCount(transaction, movement);
-  if (!found) return;
+  if (!found) return null;
 
   const { sourceId, ...count } = found;
   if (!explainsDrawerDifference) {
@@ -50,4 +51,5 @@ export const explainDrawerDifference = async (
     reason: null,
     detail: { ...count, expectedPaise: count.expectedPaise + movement.amountPaise },
   });
+  return count.businessDate;
 };

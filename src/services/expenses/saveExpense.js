@@ -1,3 +1,4 @@
+import { addDays } from "../../utils/dates";
 import { runWrite } from "../database/runService";
 import { correctCashDocument, createCashDocument, voidCashDocument } from "../drawer/cashDocuments";
 import { MONEY_ACCOUNTS } from "../ledger/accounts";
@@ -36,8 +37,17 @@ const validateExpense = async (reader, input) => {
   };
 };
 
+// An older entry would lower today's expected cash from a register that the owner no longer reads.
+const requirePettyCash = ({ paidFrom, businessDate }, today) => {
+  if (paidFrom === "bank") throw new RuleError("PERMISSION_DENIED");
+  if (businessDate < addDays(today, -1)) {
+    throw new RuleError("PETTY_CASH_TOO_OLD", {}, "businessDate");
+  }
+};
+
 /**
- * Records an expense. Counter staff with the drawer permission may pay from cash only.
+ * Records an expense. Counter staff with the drawer permission may record only cash that was paid
+ * today or yesterday.
  * @param {ExpenseInput & { storeId?: string }} input `storeId` defaults to the active store.
  * @returns {Promise<object>} The `expenses` row; its `sourceId` is the `expenseId`.
  */
@@ -46,8 +56,9 @@ export const recordExpense = (context, input) =>
     const storeId = input.storeId ?? transaction.storeId;
     requireStoreAccess(transaction, storeId);
     const detail = { ...(await validateExpense(transaction, input)), storeId };
-    const canUseBank = hasPermission(transaction.staff, PERMISSIONS.manageBusiness);
-    if (detail.paidFrom === "bank" && !canUseBank) throw new RuleError("PERMISSION_DENIED");
+    if (!hasPermission(transaction.staff, PERMISSIONS.manageBusiness)) {
+      requirePettyCash(detail, transaction.today);
+    }
     return createCashDocument(transaction, { sourceType: "expense", detail }, input);
   });
 

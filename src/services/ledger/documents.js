@@ -16,6 +16,9 @@ export const DETAIL_TABLES = {
   drawer_count: "drawer_counts",
 };
 
+/** The `reason` of a change for which none is asked. `listActivity` skips only a null reason. */
+export const UNSTATED_REASON = "";
+
 const insertRevision = (transaction, fields) =>
   insertRow(transaction, "document_revisions", {
     id: createId(transaction),

@@ -1,9 +1,9 @@
 // Starting cash and the starting bank balance are money that the owner adds, never income.
-import { deriveId } from "../database/ids";
+import { deriveUnusedId } from "../database/ids";
 import { runWrite } from "../database/runService";
 import { explainDrawerDifference } from "../drawer/explainDrawerDifference";
 import { ACCOUNT_IDS } from "../ledger/accounts";
-import { createDocument, reviseDocument, voidDocument } from "../ledger/documents";
+import { createDocument, reviseDocument, UNSTATED_REASON, voidDocument } from "../ledger/documents";
 import { PERMISSIONS } from "../permissions";
 import { validateAmount } from "../validation";
 import { validateTransfer } from "./saveTransfer";
@@ -21,13 +21,10 @@ export const findStartingBalance = (reader, { storeId, account }) =>
   );
 
 /** Two devices that enter the same starting balance derive one id, so it is posted once. */
-const deriveUnusedSourceId = async (reader, { storeId, account }) => {
-  let sourceId = deriveId("starting_balance", account === "bank" ? account : storeId);
-  while (await reader.get("SELECT id FROM document_revisions WHERE source_id = ?", [sourceId])) {
-    sourceId = deriveId("starting_balance", sourceId);
-  }
-  return sourceId;
-};
+const deriveSourceId = (reader, { storeId, account }) =>
+  deriveUnusedId("starting_balance", account === "bank" ? account : storeId, (sourceId) =>
+    reader.get("SELECT id FROM document_revisions WHERE source_id = ?", [sourceId]),
+  );
 
 /** A starting balance entered late belongs on the first day of the books. */
 const getFirstBusinessDate = async (reader, { storeId, account }) => {
@@ -41,9 +38,10 @@ const getFirstBusinessDate = async (reader, { storeId, account }) => {
 
 /** As `setStartingBalance`, inside a transaction that is already open. */
 export const writeStartingBalance = async (transaction, input) => {
-  const { storeId, account } = input;
+  const { account } = input;
   const amountPaise = validateAmount(input.amountPaise);
   const previous = await findStartingBalance(transaction, input);
+  const { storeId } = previous ?? input;
   const changePaise = amountPaise - (previous?.amountPaise ?? 0);
   if (changePaise === 0) return;
 
@@ -52,8 +50,9 @@ export const writeStartingBalance = async (transaction, input) => {
     const movement = { storeId, businessDate, amountPaise: changePaise };
     await explainDrawerDifference(transaction, movement, input);
   }
-  const sourceId = previous?.sourceId ?? (await deriveUnusedSourceId(transaction, input));
-  const document = { sourceType: "transfer", sourceId };
+  const document = previous
+    ? { sourceType: "transfer", sourceId: previous.sourceId, reason: UNSTATED_REASON }
+    : { sourceType: "transfer", sourceId: await deriveSourceId(transaction, input) };
   if (amountPaise === 0) {
     await voidDocument(transaction, document);
     return;

@@ -144,7 +144,7 @@ describe("the drawer", () => {
     const app = await openScreen(["Accounts", "Add expense"]);
     await submitRent(app);
     await app.tap(/^Yes/);
-    await findRow("−₹500");
+    await screen.findByText("Expense saved for Thu, 7 Jan");
 
     expect(await readBalance(business, "cash")).toBe(150000);
     expect(await readBalance(business, "cashOverShort")).toBe(0);

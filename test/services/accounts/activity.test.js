@@ -1,4 +1,5 @@
 import { listActivity } from "../../../src/services/accounts/activity";
+import { setOpeningBalance } from "../../../src/services/customers/openingBalances";
 import { voidExpense } from "../../../src/services/expenses/saveExpense";
 import { deliverGarments } from "../../../src/services/garments/deliverGarments";
 import { stepGarmentBack } from "../../../src/services/garments/moveGarments";
@@ -8,6 +9,7 @@ import {
   voidPayment,
   writeOffBalance,
 } from "../../../src/services/payments/amendPayments";
+import { setStartingBalance } from "../../../src/services/transfers/startingBalances";
 import { MINUTE_MS } from "../../../src/utils/dates";
 import {
   buildLine,
@@ -39,6 +41,19 @@ describe("listActivity", () => {
     await payOrder(business, order, 10620, { deliverTagCodes: [order.tagCode] });
 
     expect(await listActions()).toEqual([]);
+  });
+
+  it.each([
+    ["starting cash", setStartingBalance],
+    ["a customer's old dues", setOpeningBalance],
+  ])("should list a change of %s as a correction", async (balanceName, setBalance) => {
+    const input = { account: "cash", customerId: business.customer.id };
+    await setBalance(business.owner, { ...input, amountPaise: 50000 });
+    await setBalance(business.owner, { ...input, amountPaise: 20000 });
+
+    expect(await listActions()).toMatchObject([
+      { kind: "correction", amountPaise: 20000, previousAmountPaise: 50000 },
+    ]);
   });
 
   it("should name the person who acted and the owner who approved", async () => {

@@ -66,7 +66,7 @@ describe.each([1, 2, 3])("the random history of seed %i", (seed) => {
       listedRows.push(...(await listAllRows(listActivity, { month })));
     }
 
-    const listedIds = listedRows.filter((row) => row.reason).map((row) => row.id);
+    const listedIds = listedRows.filter((row) => row.reason !== null).map((row) => row.id);
     expect(listedIds.sort()).toEqual(actions.map((action) => action.id));
   });
 

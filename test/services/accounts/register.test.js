@@ -3,6 +3,7 @@ import { getRegister } from "../../../src/services/accounts/register";
 import { correctExpense } from "../../../src/services/expenses/saveExpense";
 import { voidPayment, writeOffBalance } from "../../../src/services/payments/amendPayments";
 import { recordCustomerPayment } from "../../../src/services/payments/recordPayment";
+import { setStartingBalance } from "../../../src/services/transfers/startingBalances";
 import { DAY_MS, MINUTE_MS } from "../../../src/utils/dates";
 import { addSecondStore, createSampleOrder, payOrder } from "../../support/builders";
 import {
@@ -24,6 +25,16 @@ beforeEach(async () => {
 });
 
 describe("getRegister", () => {
+  it("should run the balance from starting cash that was entered after an expense", async () => {
+    const branch = await addSecondStore(business);
+    await addExpense(business, {}, branch);
+    business.clock.advance(MINUTE_MS);
+    await setStartingBalance(branch, { account: "cash", amountPaise: 80000 });
+
+    const { rows } = await getRegister(branch);
+    expect(rows.map((row) => row.cashBalancePaise)).toEqual([80000, 30000]);
+  });
+
   it("should list the day's money in time order between opening and closing cash", async () => {
     await payOrder(business, order, 10000);
     business.clock.advance(MINUTE_MS);

@@ -1,5 +1,6 @@
 import { parseCountedCash } from "../../../src/services/drawer/banknotes";
 import { countDrawer } from "../../../src/services/drawer/countDrawer";
+import { getDaySummary } from "../../../src/services/drawer/daySummary";
 import { getDrawer } from "../../../src/services/drawer/drawerState";
 import { voidExpense } from "../../../src/services/expenses/saveExpense";
 import { DAY_MS } from "../../../src/utils/dates";
@@ -63,6 +64,22 @@ describe("getDrawer", () => {
 
     expect(await getDrawer(owner)).toMatchObject({ nextCountKind });
   });
+
+  it("should offer to close after a day of payments without an opening count", async () => {
+    const business = await createTestBusiness();
+    await closeDrawer(business, 0);
+    business.clock.advance(DAY_MS);
+    await payOrder(business, await createSampleOrder(business), 21240);
+
+    expect(await getDrawer(business.owner)).toMatchObject({ nextCountKind: "close" });
+  });
+
+  it("should offer to open a drawer that has payments but no count or starting cash", async () => {
+    const business = await createTestBusiness();
+    await payOrder(business, await createSampleOrder(business), 21240);
+
+    expect(await getDrawer(business.owner)).toMatchObject({ nextCountKind: "open" });
+  });
 });
 
 describe("explainDrawerDifference", () => {
@@ -105,6 +122,16 @@ describe("explainDrawerDifference", () => {
         expect(await readBalance(business, "cashOverShort")).toBe(overShortPaise);
       },
     );
+
+    it("should close that day with the counted cash when today's expense explains it", async () => {
+      await addExpense(business, { explainsDrawerDifference: true });
+
+      expect(await getDaySummary(business.owner, { businessDate: "2027-01-07" })).toMatchObject({
+        expensesPaise: 50000,
+        closingCashPaise: 150000,
+        closingCount: { countedPaise: 150000, differencePaise: 0 },
+      });
+    });
 
     it("should not ask about another amount dated today", async () => {
       await addExpense(business, { amountPaise: 4000 });

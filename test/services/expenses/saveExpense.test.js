@@ -43,6 +43,18 @@ describe("recordExpense", () => {
     expect(await readBalance(business, "cash")).toBe(-50000);
   });
 
+  it("should let counter staff record yesterday's petty cash", async () => {
+    await addExpense(business, { businessDate: "2027-01-06" }, business.counter);
+
+    expect(await readBalance(business, "cash")).toBe(-50000);
+  });
+
+  it("should not let counter staff date an expense before yesterday", async () => {
+    await expect(
+      addExpense(business, { businessDate: "2027-01-05" }, business.counter),
+    ).rejects.toMatchObject({ code: "PETTY_CASH_TOO_OLD", field: "businessDate" });
+  });
+
   it("should not let counter staff pay from the bank", async () => {
     await expect(
       addExpense(business, { paidFrom: "bank" }, business.counter),

@@ -86,4 +86,13 @@ describe("setStartingBalance", () => {
 
     expect(await readBalance(business, "bank")).toBe(250000);
   });
+
+  it("should leave the bank balance in its store when it is changed from another", async () => {
+    await setStartingBalance(business.owner, { account: "bank", amountPaise: 100000 });
+    await setStartingBalance(await addSecondStore(business), { account: "bank", amountPaise: 1 });
+
+    expect(await selectRows(business, "SELECT store_id FROM current_transfers")).toEqual([
+      { storeId: business.storeId },
+    ]);
+  });
 });
