@@ -34,10 +34,16 @@ export const canRequest = (staff, permission) =>
 /** Returns the only store in which `staff` may work, or null if they may work in any. */
 export const getAssignedStoreId = (staff) => (staff?.role === "counter" ? staff.storeId : null);
 
+/** Tells whether `staff` may work in `storeId`. */
+export const hasStoreAccess = (staff, storeId) =>
+  (getAssignedStoreId(staff) ?? storeId) === storeId;
+
+/** Tells whether the signed-in staff member may see amounts and phone numbers. */
+export const canServeCustomers = ({ staff }) => hasPermission(staff, PERMISSIONS.serveCustomers);
+
 /** Throws unless the signed-in staff member may work in `storeId`. */
 export const requireStoreAccess = ({ staff }, storeId) => {
-  const assignedStoreId = getAssignedStoreId(staff);
-  if (assignedStoreId && assignedStoreId !== storeId) throw new RuleError("STORE_NOT_ALLOWED");
+  if (!hasStoreAccess(staff, storeId)) throw new RuleError("STORE_NOT_ALLOWED");
 };
 
 const findActiveStaff = async (executor, staffId) => {

@@ -6,7 +6,7 @@ dayjs.extend(utc);
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 /** India is at +05:30 all year. */
-export const INDIA_OFFSET_MS = 330 * MINUTE_MS;
+const INDIA_OFFSET_MS = 330 * MINUTE_MS;
 
 const DATE_FORMAT = "YYYY-MM-DD";
 

@@ -21,6 +21,7 @@ export const parseDecimal = (text, { decimalPlaces, maximum }) => {
   return value > maximum ? { errorCode: "NUMBER_TOO_LARGE" } : { value };
 };
 
+export const THOUSANDTHS_PER_UNIT = 1000;
 export const MAX_QUANTITY_THOUSANDTHS = 9_999_999;
 export const BASIS_POINTS_PER_WHOLE = 10_000;
 
@@ -39,7 +40,8 @@ export const parsePercent = (text) =>
   });
 
 /** Formats thousandths without trailing zeros: 4500 gives "4.5". */
-export const formatQuantity = (quantityThousandths) => String(quantityThousandths / 1000);
+export const formatQuantity = (quantityThousandths) =>
+  String(quantityThousandths / THOUSANDTHS_PER_UNIT);
 
 /** Formats basis points as the initial text of a percentage field: 1250 gives "12.5". */
 export const formatPercentForInput = (basisPoints) => String(basisPoints / 100);

@@ -4,9 +4,10 @@ import { StyleSheet } from "react-native";
 
 import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
 import { translateName } from "../../locales/translateName";
-import { countPieces, selectPhotos, THOUSANDTHS_PER_UNIT } from "../../services/drafts/draftLines";
+import { countPieces, selectPhotos } from "../../services/drafts/draftLines";
 import { calculateLineAmount } from "../../services/orders/invoiceTotals";
 import { spacing } from "../../styles/theme";
+import { THOUSANDTHS_PER_UNIT } from "../../utils/decimal";
 import { formatPaiseCompact } from "../../utils/money";
 import { Chip, Icon, Row, Stepper, Text, Touchable, useToast } from "../shared";
 import LineSheet from "./LineSheet";

@@ -1,7 +1,11 @@
 // Converts between a draft line and the text of its form.
-import { THOUSANDTHS_PER_UNIT } from "../../services/drafts/draftLines";
 import { MAX_TAG_COUNT } from "../../services/orders/orderLines";
-import { formatQuantity, parseDecimal, parseWeight } from "../../utils/decimal";
+import {
+  formatQuantity,
+  parseDecimal,
+  parseWeight,
+  THOUSANDTHS_PER_UNIT,
+} from "../../utils/decimal";
 import { formatPaiseForInput, parseRupees } from "../../utils/money";
 import { normalizeLine, normalizeText } from "../../utils/text";
 

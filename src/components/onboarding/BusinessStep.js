@@ -8,14 +8,14 @@ import {
 import { validateName } from "../../services/validation";
 import { FormTextField } from "../shared";
 import SetupStep from "./SetupStep";
-import { toBusinessInput } from "./setupValues";
+import { convertToBusinessInput } from "./setupValues";
 import TaxFields from "./TaxFields";
 
 const BusinessStep = ({ form, firstInvoiceNo, onNext, onBack }) => {
   const { t } = useTranslation();
   const { control } = form;
   const submit = useFormSubmit(form, (values) => {
-    validateBusinessDetails(toBusinessInput(values));
+    validateBusinessDetails(convertToBusinessInput(values));
     validateName(values.ownerName, "ownerName");
     onNext();
   });

@@ -14,7 +14,12 @@ import NewPinPad from "../auth/NewPinPad";
 import RecoveryCodeCard from "../auth/RecoveryCodeCard";
 import BusinessStep from "./BusinessStep";
 import SetupStep from "./SetupStep";
-import { BUSINESS_DEFAULTS, STORE_DEFAULTS, toBusinessInput, toStoreInput } from "./setupValues";
+import {
+  BUSINESS_DEFAULTS,
+  STORE_DEFAULTS,
+  convertToBusinessInput,
+  convertToStoreInput,
+} from "./setupValues";
 import StoreStep from "./StoreStep";
 
 /** Collects every step, then saves the business in one transaction when the PIN is confirmed. */
@@ -40,8 +45,8 @@ const SetupScreen = ({ navigation }) => {
 
   const saveBusiness = (pin) =>
     creation.mutateAsync({
-      business: toBusinessInput(business),
-      store: toStoreInput(store),
+      business: convertToBusinessInput(business),
+      store: convertToStoreInput(store),
       owner: { name: business.ownerName, pin },
     });
 

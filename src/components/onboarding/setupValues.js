@@ -11,14 +11,14 @@ export const BUSINESS_DEFAULTS = {
 
 export const STORE_DEFAULTS = { name: "", code: "", address: "", phone: "", startingCash: "" };
 
-export const toBusinessInput = ({ name, gstin, taxRate, invoicePrefix }) => ({
+export const convertToBusinessInput = ({ name, gstin, taxRate, invoicePrefix }) => ({
   name,
   gstin,
   invoicePrefix,
   taxRateBasisPoints: parsePercent(taxRate).value,
 });
 
-export const toStoreInput = ({ startingCash, ...store }) => ({
+export const convertToStoreInput = ({ startingCash, ...store }) => ({
   ...store,
   startingCashPaise: parseRupees(startingCash) ?? 0,
 });

@@ -1,6 +1,7 @@
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { MAX_NOTE_LENGTH } from "../../services/validation";
 import Chip from "./Chip";
 import ChipRow from "./ChipRow";
 import ConfirmDialog from "./ConfirmDialog";
@@ -24,7 +25,7 @@ const OpenReasonDialog = ({ reasons = [], onConfirm, children, ...dialogProps })
         control={control}
         name="reason"
         label={t("common.reason")}
-        maxLength={1000}
+        maxLength={MAX_NOTE_LENGTH}
         rules={{ validate: (text) => text.trim() !== "" || t("common.validation.reason") }}
       />
       {reasons.length > 0 && (

@@ -1,12 +1,10 @@
 // A draft line is an `OrderLineInput` plus the catalog item that it was made from and a `key`.
 // Its tag codes are drawn during entry, so that a photo can name its piece before the order exists.
 import { compareBy, sumBy } from "../../utils/collections";
+import { THOUSANDTHS_PER_UNIT } from "../../utils/decimal";
 import { generateTagCode } from "../../utils/tagCodes";
-import { STAGES } from "../garments/stages";
-import { countLinePieces, MAX_LINE_COUNT, MAX_TAG_COUNT } from "../orders/orderLines";
-import { RuleError } from "../RuleError";
-
-export const THOUSANDTHS_PER_UNIT = 1000;
+import { getStageRank, STAGES } from "../garments/stages";
+import { countLinePieces, validateOrderSize } from "../orders/orderLines";
 
 /** Returns `{ pieceCount, tagCount }` of a draft line; both are 0 for a quantity of 0. */
 export const countPieces = (line) =>
@@ -51,7 +49,7 @@ const listGarments = (draft, line) => {
   const tagsPerGarment = line.unit === "kg" ? 1 : line.piecesPerGarment;
   return Array.from({ length: line.tagCodes.length / tagsPerGarment }, (_, index) => {
     const tagCodes = line.tagCodes.slice(index * tagsPerGarment, (index + 1) * tagsPerGarment);
-    const stageRanks = tagCodes.map((tagCode) => STAGES.indexOf(draft.savedStages[tagCode]));
+    const stageRanks = tagCodes.map((tagCode) => getStageRank(draft.savedStages[tagCode]));
     const photoCount = selectPhotos(draft, tagCodes).length;
     return { index, tagCodes, photoCount, stage: STAGES[Math.max(...stageRanks)] };
   });
@@ -71,7 +69,7 @@ export const planGarmentRemoval = (draft, line) => {
   const removedGarments = garments
     .map(({ index, photoCount, stage }) => ({
       photoCount,
-      stageRank: STAGES.indexOf(stage),
+      stageRank: getStageRank(stage),
       reverseIndex: -index,
       index,
     }))
@@ -82,14 +80,6 @@ export const planGarmentRemoval = (draft, line) => {
     ({ photoCount, stage }) => photoCount > 0 || stage !== undefined,
   );
   return { garments, removedGarments, needsConfirmation };
-};
-
-const validateLimits = (lines) => {
-  if (lines.length > MAX_LINE_COUNT)
-    throw new RuleError("TOO_MANY_LINES", { maximum: MAX_LINE_COUNT });
-  if (sumBy(lines, (line) => countPieces(line).tagCount) > MAX_TAG_COUNT) {
-    throw new RuleError("TOO_MANY_TAGS", { maximum: MAX_TAG_COUNT });
-  }
 };
 
 const replaceLine = (lines, line) => {
@@ -111,7 +101,11 @@ export const applyLine = (
   line,
   { random, removedGarments = planGarmentRemoval(draft, line).removedGarments },
 ) => {
-  validateLimits(replaceLine(draft.lines, line));
+  const lines = replaceLine(draft.lines, line);
+  validateOrderSize({
+    lineCount: lines.length,
+    tagCount: sumBy(lines, (other) => countPieces(other).tagCount),
+  });
 
   const removedCodes = new Set(removedGarments.flatMap((garment) => garment.tagCodes));
   const keptCodes = line.tagCodes.filter((tagCode) => !removedCodes.has(tagCode));

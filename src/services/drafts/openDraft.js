@@ -1,11 +1,12 @@
 import { runRead } from "../database/runService";
+import { selectGarments } from "../garments/stageEvents";
 import { EXPRESS_SERVICE } from "../orders/expressService";
 import { getCurrentTerms, getInvoicedTerms } from "../orders/invoiceTerms";
-import { listOrderLines, resolveOrderLines } from "../orders/orderLines";
+import { getPiecesPerGarment, listOrderLines, resolveOrderLines } from "../orders/orderLines";
 import { getEditableOrder, getOrderSummary } from "../orders/orderSummaries";
 import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
-import { applyLine, createLine, THOUSANDTHS_PER_UNIT } from "./draftLines";
+import { applyLine, createLine } from "./draftLines";
 import { EMPTY_DRAFT } from "./orderDraft";
 import { findStoredDraft } from "./storedDraft";
 
@@ -18,11 +19,10 @@ const hasTagPerPiece = (row) => row.unit === "kg" && row.tagCodes.length > 1;
 
 /** Converts an `order_lines` row, or a line from `resolveOrderLines`, to a draft line. */
 const convertToDraftLine = (row, key) => {
-  const { unit, quantityThousandths, unitPricePaise, pieceCount, note, tagCodes } = row;
-  const piecesPerGarment =
-    unit === "kg" ? 1 : (pieceCount * THOUSANDTHS_PER_UNIT) / quantityThousandths;
+  const { quantityThousandths, unitPricePaise, pieceCount, note, tagCodes } = row;
+
   return {
-    ...createLine(EMPTY_DRAFT, { ...row, piecesPerGarment }),
+    ...createLine(EMPTY_DRAFT, { ...row, piecesPerGarment: getPiecesPerGarment(row) }),
     key,
     quantityThousandths,
     unitPricePaise,
@@ -97,9 +97,7 @@ export const getCorrectionSetup = (context, { orderId }) =>
       "SELECT discount_paise FROM invoices WHERE revision_id = ?",
       [revisionId],
     );
-    const garments = await reader.all("SELECT tag_code, stage FROM garments WHERE order_id = ?", [
-      orderId,
-    ]);
+    const garments = await selectGarments(reader, orderId);
     const draft = {
       ...EMPTY_DRAFT,
       customerId,

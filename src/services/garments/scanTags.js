@@ -25,7 +25,7 @@ const selectTag = async (reader, code) => {
 
 const selectScannedGarment = (reader, tag) =>
   reader.get(
-    `SELECT garment.*, summary.order_id, summary.invoice_no, summary.rack, summary.is_express,
+    `SELECT garment.*, summary.rack, summary.is_express,
             customer.name customer_name, customer.notes customer_notes,
             customer.starch, customer.packing, customer.fragrance
      FROM (${SELECT_ORDER_GARMENTS}) garment

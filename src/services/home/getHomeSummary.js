@@ -4,7 +4,7 @@ import { STAGES } from "../garments/stages";
 import { ACCOUNT_IDS } from "../ledger/accounts";
 import { getAccountBalance } from "../ledger/balances";
 import { getDateParameters, ORDER_FILTERS, ORDER_IS_OVERDUE } from "../orders/orderFilters";
-import { hasPermission, PERMISSIONS, requireStoreAccess } from "../permissions";
+import { canServeCustomers, PERMISSIONS, requireStoreAccess } from "../permissions";
 
 const countOrders = async (reader) => {
   const rows = await reader.all(
@@ -46,9 +46,8 @@ const getAmounts = async (reader) => {
 export const getHomeSummary = (context) =>
   runRead(context, PERMISSIONS.trackGarments, async (reader) => {
     requireStoreAccess(reader, reader.storeId);
-    const canSeeMoney = hasPermission(reader.staff, PERMISSIONS.serveCustomers);
     return {
       ...(await countOrders(reader)),
-      amounts: canSeeMoney ? await getAmounts(reader) : null,
+      amounts: canServeCustomers(reader) ? await getAmounts(reader) : null,
     };
   });

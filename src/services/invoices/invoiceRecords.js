@@ -1,13 +1,7 @@
-import { compareBy } from "../../utils/collections";
+import { findCause } from "../ledger/reconcilePostings";
 import { listOrderLines } from "../orders/orderLines";
 import { getOrderSummary } from "../orders/orderSummaries";
 import { RuleError } from "../RuleError";
-
-/** Must choose as `reconcilePostings` does, so that a credit note shows what the ledger reversed. */
-const findCause = (revision, revisions) =>
-  revisions
-    .filter((other) => other.isVoid || compareBy("createdAt", "deviceId")(other, revision) > 0)
-    .sort(compareBy("creditNoteDate", "id"))[0];
 
 /**
  * Lists every invoice and credit note of an order, oldest first. A credit note carries the

@@ -5,7 +5,7 @@ import { postJournalEntry } from "./postJournalEntry";
 const compareRevisions = compareBy("createdAt", "deviceId");
 
 /** Returns the revision that supersedes `revision`, or undefined if `revision` is current. */
-const findCause = (revision, revisions) =>
+export const findCause = (revision, revisions) =>
   revisions
     .filter((other) => other.isVoid || compareRevisions(other, revision) > 0)
     .sort(compareBy("creditNoteDate", "id"))[0];

@@ -71,7 +71,7 @@ const writeCorrection = async (transaction, input) => {
     reason,
     ...creditNote,
   });
-  await insertOrderItems(transaction, invoice, { ...built, photos: input.photos ?? [] });
+  await insertOrderItems(transaction, invoice, { ...built, photos: [] });
   const order = await resettleOrder(transaction, orderId, reason);
   return { order, deletedPhotoIds: await deleteOrphanPhotoRows(transaction, orderId) };
 };
@@ -80,8 +80,8 @@ const writeCorrection = async (transaction, input) => {
  * Replaces an invoice's customer, lines, express flag and discount, on its original terms. A
  * garment whose code is still in a line's `tagCodes` keeps its stage and photos. In the month of
  * the invoice the number stays; later, a credit note and a new number are issued today.
- * @param {object} input `orderId` and `reason`, plus `customerId`, `lines`, `isExpress`, the
- *   discount and new `photos` as in `createOrder`. `lines` leaves out the surcharge line.
+ * @param {object} input `orderId` and `reason`, plus `customerId`, `lines`, `isExpress` and the
+ *   discount as in `createOrder`. `lines` leaves out the surcharge line.
  * @returns {Promise<object>} The order's summary.
  */
 export const correctInvoice = async (context, input) => {

@@ -1,5 +1,5 @@
 import { sumBy } from "../../utils/collections";
-import { BASIS_POINTS_PER_WHOLE } from "../../utils/decimal";
+import { BASIS_POINTS_PER_WHOLE, THOUSANDTHS_PER_UNIT } from "../../utils/decimal";
 import { allocatePaise } from "../../utils/money";
 import { getCustomerRow } from "../customers/customerRows";
 import { getPlaceOfSupply, splitLineTaxes } from "../tax/gst";
@@ -15,7 +15,7 @@ const buildSurchargeLine = (surchargePaise) => ({
   serviceName: EXPRESS_SERVICE.name,
   sac: EXPRESS_SERVICE.sac,
   unit: EXPRESS_SERVICE.unit,
-  quantityThousandths: 1000,
+  quantityThousandths: THOUSANDTHS_PER_UNIT,
   unitPricePaise: surchargePaise,
   listPricePaise: surchargePaise,
   pieceCount: 0,

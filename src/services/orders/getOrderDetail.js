@@ -1,11 +1,11 @@
 import { groupBy } from "../../utils/collections";
 import { runRead } from "../database/runService";
-import { SELECT_ORDER_GARMENTS } from "../garments/garmentRows";
-import { PERMISSIONS } from "../permissions";
+import { listOrderGarments } from "../garments/garmentRows";
+import { canServeCustomers, PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
 import { getOrderActions } from "./orderActions";
 import { getDateParameters, ORDER_IS_UNCLAIMED } from "./orderFilters";
-import { canServeCustomers, getOrderColumns } from "./orderPages";
+import { getOrderColumns } from "./orderPages";
 
 const selectOrder = async (reader, orderId) => {
   const order = await reader.get(
@@ -27,7 +27,7 @@ const selectCustomer = (reader, customerId) =>
   );
 
 const selectGarmentsWithPhotos = async (reader, orderId) => {
-  const garments = await reader.all(`${SELECT_ORDER_GARMENTS} ORDER BY piece_number`, { orderId });
+  const garments = await listOrderGarments(reader, orderId);
   const photos = await reader.all(
     `SELECT id, order_id, tag_code, kind, note, taken_at FROM garment_photos
      WHERE order_id = ? AND deleted_at IS NULL ORDER BY taken_at`,

@@ -1,10 +1,10 @@
 import { sumBy } from "../../utils/collections";
-import { BASIS_POINTS_PER_WHOLE } from "../../utils/decimal";
+import { BASIS_POINTS_PER_WHOLE, THOUSANDTHS_PER_UNIT } from "../../utils/decimal";
 import { multiplyAndRound } from "../../utils/money";
 
 /** Returns quantity × unit price in paise, rounded half up. */
 export const calculateLineAmount = ({ quantityThousandths, unitPricePaise }) =>
-  multiplyAndRound(unitPricePaise, quantityThousandths, 1000);
+  multiplyAndRound(unitPricePaise, quantityThousandths, THOUSANDTHS_PER_UNIT);
 
 const applyRate = (amountPaise, basisPoints) =>
   multiplyAndRound(amountPaise, basisPoints, BASIS_POINTS_PER_WHOLE);
@@ -36,7 +36,10 @@ export const calculateOrderTotals = (order) => {
     ? applyRate(subtotalPaise, order.discountBasisPoints)
     : Math.min(order.discountPaise ?? 0, subtotalPaise);
   const totals = calculateInvoiceTotals({
-    lines: [...order.lines, { quantityThousandths: 1000, unitPricePaise: surchargePaise }],
+    lines: [
+      ...order.lines,
+      { quantityThousandths: THOUSANDTHS_PER_UNIT, unitPricePaise: surchargePaise },
+    ],
     discountPaise,
     taxRateBasisPoints: order.taxRateBasisPoints,
   });

@@ -1,4 +1,4 @@
-import { canRequest, getAssignedStoreId, PERMISSIONS } from "../permissions";
+import { canRequest, hasStoreAccess, PERMISSIONS } from "../permissions";
 
 /**
  * Tells which actions to offer `staff` on an order, so that a screen shows no control that its
@@ -7,9 +7,9 @@ import { canRequest, getAssignedStoreId, PERMISSIONS } from "../permissions";
  * @returns {Record<string, boolean>}
  */
 export const getOrderActions = (staff, order) => {
-  const hasStoreAccess = (getAssignedStoreId(staff) ?? order.storeId) === order.storeId;
-  const canServe = hasStoreAccess && canRequest(staff, PERMISSIONS.serveCustomers);
-  const canAmend = hasStoreAccess && canRequest(staff, PERMISSIONS.amendRecords);
+  const isStoreAllowed = hasStoreAccess(staff, order.storeId);
+  const canServe = isStoreAllowed && canRequest(staff, PERMISSIONS.serveCustomers);
+  const canAmend = isStoreAllowed && canRequest(staff, PERMISSIONS.amendRecords);
   const isOpen = order.status === "open";
   const hasValidInvoice = isOpen || order.status === "delivered";
 

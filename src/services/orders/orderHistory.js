@@ -1,7 +1,6 @@
 import { compareBy } from "../../utils/collections";
 import { runRead } from "../database/runService";
-import { PERMISSIONS } from "../permissions";
-import { canServeCustomers } from "./orderPages";
+import { canServeCustomers, PERMISSIONS } from "../permissions";
 
 const AUTHOR_COLUMNS = `record.id, record.created_at, record.reason,
   (SELECT name FROM staff WHERE id = record.staff_id) staff_name,
@@ -13,7 +12,7 @@ const SELECT_INVOICE_ENTRIES = `
   SELECT ${AUTHOR_COLUMNS}, 0 sort_rank, record.credit_note_no,
          invoice.invoice_no, invoice.total_paise amount_paise,
          CASE WHEN record.source_type = 'opening_balance'
-                THEN iif(record.is_void, 'opening_balance_voided', 'opening_balance')
+                THEN 'opening_balance'
               WHEN record.is_void THEN 'cancelled'
               WHEN record.reason IS NULL THEN 'created' ELSE 'corrected' END kind
   FROM document_revisions record LEFT JOIN invoices invoice ON invoice.revision_id = record.id

@@ -1,5 +1,5 @@
 import { sumBy } from "../../utils/collections";
-import { MAX_QUANTITY_THOUSANDTHS } from "../../utils/decimal";
+import { MAX_QUANTITY_THOUSANDTHS, THOUSANDTHS_PER_UNIT } from "../../utils/decimal";
 import { RuleError } from "../RuleError";
 import {
   validateAmount,
@@ -37,8 +37,22 @@ export const countLinePieces = (line, { unit, piecesPerGarment }) => {
     const pieceCount = line.pieceCount ?? 1;
     return { pieceCount, tagCount: line.hasTagPerPiece ? pieceCount : 1 };
   }
-  const pieceCount = (line.quantityThousandths / 1000) * (piecesPerGarment ?? 1);
+  const pieceCount = (line.quantityThousandths / THOUSANDTHS_PER_UNIT) * (piecesPerGarment ?? 1);
   return { pieceCount, tagCount: pieceCount };
+};
+
+/** Returns the pieces in one garment of an `order_lines` row: 2 for a two-piece suit. */
+export const getPiecesPerGarment = ({ unit, pieceCount, quantityThousandths }) =>
+  unit === "kg" ? 1 : (pieceCount * THOUSANDTHS_PER_UNIT) / quantityThousandths;
+
+/** Throws if an order has more lines or tags than the limits allow. */
+export const validateOrderSize = ({ lineCount = 0, tagCount = 0 }) => {
+  if (lineCount > MAX_LINE_COUNT) {
+    throw new RuleError("TOO_MANY_LINES", { maximum: MAX_LINE_COUNT }, "lines");
+  }
+  if (tagCount > MAX_TAG_COUNT) {
+    throw new RuleError("TOO_MANY_TAGS", { maximum: MAX_TAG_COUNT }, "lines");
+  }
 };
 
 /** Returns the catalog's description and list price of each line, in order. */
@@ -70,7 +84,7 @@ const restoreInvoicedItem = (item, invoicedLines) => {
     sac: invoiced.sac,
     unit: invoiced.unit,
     listPricePaise: invoiced.listPricePaise,
-    piecesPerGarment: (invoiced.pieceCount * 1000) / invoiced.quantityThousandths,
+    piecesPerGarment: getPiecesPerGarment(invoiced),
   };
 };
 
@@ -79,7 +93,7 @@ const validateQuantity = (quantityThousandths, unit) => {
   if (quantityThousandths > MAX_QUANTITY_THOUSANDTHS) {
     throw new RuleError("NUMBER_TOO_LARGE", {}, "lines");
   }
-  if (quantityThousandths % (unit === "piece" ? 1000 : 1) !== 0) {
+  if (quantityThousandths % (unit === "piece" ? THOUSANDTHS_PER_UNIT : 1) !== 0) {
     throw new RuleError("NUMBER_TOO_PRECISE", {}, "lines");
   }
   return quantityThousandths;
@@ -109,16 +123,12 @@ const resolveLine = (line, { piecesPerGarment, ...item }) => {
  */
 export const resolveOrderLines = async (reader, lines, invoicedLines) => {
   if (lines.length === 0) throw new RuleError("ORDER_HAS_NO_LINES", {}, "lines");
-  if (lines.length > MAX_LINE_COUNT) {
-    throw new RuleError("TOO_MANY_LINES", { maximum: MAX_LINE_COUNT }, "lines");
-  }
+  validateOrderSize({ lineCount: lines.length });
   const items = await listCatalogItems(reader, lines);
   const resolvedLines = lines.map((line, index) =>
     resolveLine(line, restoreInvoicedItem(items[index], invoicedLines)),
   );
-  if (sumBy(resolvedLines, (line) => line.tagCount) > MAX_TAG_COUNT) {
-    throw new RuleError("TOO_MANY_TAGS", { maximum: MAX_TAG_COUNT }, "lines");
-  }
+  validateOrderSize({ tagCount: sumBy(resolvedLines, (line) => line.tagCount) });
   return resolvedLines;
 };
 

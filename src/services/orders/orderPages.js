@@ -1,5 +1,5 @@
 import { createPage, PAGE_SIZE } from "../database/paging";
-import { hasPermission, PERMISSIONS } from "../permissions";
+import { canServeCustomers } from "../permissions";
 import { ORDER_IS_AWAITING_PICKUP, ORDER_IS_OVERDUE } from "./orderFilters";
 
 const ROW_COLUMNS = `order_id, invoice_no, store_id, customer_id, status, stage, stage_at,
@@ -8,9 +8,6 @@ const ROW_COLUMNS = `order_id, invoice_no, store_id, customer_id, status, stage,
   ${ORDER_IS_OVERDUE} is_overdue, ${ORDER_IS_AWAITING_PICKUP} is_awaiting_pickup`;
 const AMOUNT_COLUMNS = `total_paise, paid_paise, round_off_paise, written_off_paise,
   balance_paise, refund_due_paise`;
-
-/** Tells whether the signed-in staff member may see amounts and phone numbers. */
-export const canServeCustomers = ({ staff }) => hasPermission(staff, PERMISSIONS.serveCustomers);
 
 /** Returns the columns of `order_summaries` that the signed-in staff member may see. */
 export const getOrderColumns = (reader) =>

@@ -3,25 +3,18 @@ import { RuleError } from "../RuleError";
 import { SELECT_GARMENTS, SELECT_ORDER_SUMMARIES } from "./summaryQueries";
 
 /**
- * Recomputes `garments` and `order_summaries` for an inclusive range of order ids.
- * @param {{ firstId: string, lastId: string }} range
- * @returns {Promise<object[]>} The new `order_summaries` rows.
+ * Recomputes one order's derived rows. Call it in every transaction that touches the order.
+ * @returns {Promise<object>} The `order_summaries` row.
  */
-export const refreshOrderSummaries = async (transaction, range) => {
-  await transaction.run("DELETE FROM garments WHERE order_id BETWEEN $firstId AND $lastId", range);
+export const refreshOrderSummary = async (transaction, orderId) => {
+  const range = { firstId: orderId, lastId: orderId };
+  await transaction.run("DELETE FROM garments WHERE order_id = ?", [orderId]);
   await transaction.run(`INSERT INTO garments ${SELECT_GARMENTS}`, range);
-  return transaction.all(
+  return transaction.get(
     `INSERT OR REPLACE INTO order_summaries ${SELECT_ORDER_SUMMARIES} RETURNING *`,
     range,
   );
 };
-
-/**
- * Recomputes one order's derived rows. Call it in every transaction that touches the order.
- * @returns {Promise<object>} The `order_summaries` row.
- */
-export const refreshOrderSummary = async (transaction, orderId) =>
-  (await refreshOrderSummaries(transaction, { firstId: orderId, lastId: orderId }))[0];
 
 /** Returns the `order_summaries` row of an order in any store. */
 export const getOrderSummary = async (reader, orderId) => {

@@ -1,8 +1,9 @@
 import { normalizeCode } from "../../utils/tagCodes";
 import { convertToAsciiDigits } from "../../utils/text";
 import { CUSTOMER_MATCHES_SEARCH, parseCustomerSearch } from "../customers/customerSearch";
+import { canServeCustomers } from "../permissions";
 import { NEWEST_FIRST } from "./orderFilters";
-import { canServeCustomers, selectOrderPage } from "./orderPages";
+import { selectOrderPage } from "./orderPages";
 
 /** Beyond this many matching customers, reading orders by time fills a page sooner than sorting. */
 const MAX_SORTED_CUSTOMERS = 300;

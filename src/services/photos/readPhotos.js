@@ -1,23 +1,15 @@
 import { runRead } from "../database/runService";
+import { SELECT_ORDER_GARMENTS } from "../garments/garmentRows";
 import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
 import { getPhotoPath } from "./photoRows";
 
-const SELECT_ORDER_GARMENTS = `
-  SELECT garment.order_id, garment.tag_code, summary.invoice_no, line.garment_name,
-         line.service_name
-  FROM garments garment
-  JOIN order_summaries summary USING (order_id)
-  JOIN order_lines line
-    ON line.revision_id = summary.revision_id AND line.line_index = garment.line_index
-  WHERE garment.order_id = $orderId`;
-
-/** Returns `{ orderId, tagCode, invoiceNo, garmentName, serviceName }`, or throws TAG_NOT_FOUND. */
+/** Returns one row of `SELECT_ORDER_GARMENTS`, or throws TAG_NOT_FOUND. */
 export const getGarmentRow = async (reader, { orderId, tagCode }) => {
-  const garment = await reader.get(`${SELECT_ORDER_GARMENTS} AND garment.tag_code = $tagCode`, {
-    orderId,
-    tagCode,
-  });
+  const garment = await reader.get(
+    `SELECT * FROM (${SELECT_ORDER_GARMENTS}) WHERE tag_code = $tagCode`,
+    { orderId, tagCode },
+  );
   if (!garment) throw new RuleError("TAG_NOT_FOUND");
   return garment;
 };
@@ -30,14 +22,15 @@ export const getPhotoSubject = (context, input) =>
   runRead(context, PERMISSIONS.trackGarments, (reader) => getGarmentRow(reader, input));
 
 /**
- * Returns an order's photos, oldest first: `{ id, kind, note, takenAt }` and the fields of
- * `getGarmentRow`.
+ * Returns an order's photos, oldest first: `{ id, kind, note, takenAt, orderId, tagCode,
+ * invoiceNo, garmentName, serviceName }`.
  * @param {{ orderId: string }} input
  */
 export const listOrderPhotos = (context, { orderId }) =>
   runRead(context, PERMISSIONS.trackGarments, (reader) =>
     reader.all(
-      `SELECT photo.id, photo.kind, photo.note, photo.taken_at, garment.*
+      `SELECT photo.id, photo.kind, photo.note, photo.taken_at,
+              order_id, tag_code, invoice_no, garment_name, service_name
        FROM garment_photos photo JOIN (${SELECT_ORDER_GARMENTS}) garment USING (order_id, tag_code)
        WHERE photo.order_id = $orderId AND photo.deleted_at IS NULL
        ORDER BY photo.taken_at, photo.id`,

@@ -3,6 +3,7 @@ import { formatTagCode } from "../../utils/tagCodes";
 import { getCustomerRow } from "../customers/customerRows";
 import { formatPreferences } from "../customers/preferences";
 import { runRead } from "../database/runService";
+import { listOrderGarments } from "../garments/garmentRows";
 import { describeItem } from "../invoices/invoiceLines";
 import { getOrderSummary, requireNotCancelled } from "../orders/orderSummaries";
 import { PERMISSIONS } from "../permissions";
@@ -14,16 +15,6 @@ import { RuleError } from "../RuleError";
  * @property {string} tagText The code as people read it.
  * @property {{ text: string, value?: string }[]} rows Up to four; the first names the customer.
  */
-
-const listGarments = (reader, order) =>
-  reader.all(
-    `SELECT garment.tag_code, line.garment_name, line.service_name,
-            line.piece_count / json_array_length(line.tag_codes) piece_count
-     FROM garments garment
-     JOIN order_lines line ON line.revision_id = $revisionId AND line.line_index = garment.line_index
-     WHERE garment.order_id = $orderId ORDER BY garment.line_index, garment.piece_index`,
-    order,
-  );
 
 const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
 
@@ -37,7 +28,7 @@ export const getStickers = (context, { orderId, tagCode }) =>
     const order = await getOrderSummary(reader, orderId);
     requireNotCancelled(order);
     const customer = await getCustomerRow(reader, order.customerId);
-    const garments = await listGarments(reader, order);
+    const garments = await listOrderGarments(reader, orderId);
     // A label has no room for the year, which dates in the locale's own year leave out.
     const { t, formatShortDate } = createLocale(order.dueDate);
     const date = formatShortDate(order.dueDate);
@@ -49,10 +40,15 @@ export const getStickers = (context, { orderId, tagCode }) =>
 
     const buildSticker = (garment, index) => {
       const position = { position: index + 1, tagCount: garments.length };
-      const count = garment.pieceCount;
+      const count = garment.linePieceCount;
       const rows = [
         { text: customer.name, value: t("documents:sticker.position", position) },
-        { text: joinParts(describeItem(t, garment), count > 1 && t("common.pieceCount", { count })) },
+        {
+          text: joinParts(
+            describeItem(t, garment),
+            garment.isBag && t("common.pieceCount", { count }),
+          ),
+        },
         orderRow,
         { text: instructions },
       ];

@@ -12,7 +12,6 @@ const APPEARANCE_BY_KIND = {
   corrected: { icon: "pencil-outline", tone: "coral" },
   cancelled: STAGE_APPEARANCE.cancelled,
   opening_balance: { icon: "notebook-outline", tone: "primary" },
-  opening_balance_voided: STAGE_APPEARANCE.cancelled,
   payment: { icon: "cash", tone: "success" },
   payment_voided: VOIDED,
   refund: { icon: "cash-refund", tone: "warning" },
