@@ -73,10 +73,11 @@ const buildTaskQuery = (schema, { key, sources }) => {
   return `${selects.join(" UNION ALL ")} ORDER BY 1`;
 };
 
+/** A rejected transaction is left out: sending it again would undo a repair on another device. */
 const SELECT_PENDING_ROWS = `
   SELECT 'pending/' || pending.id, rows.key, record.value, $now
   FROM pending_transactions pending, json_each(pending.payload) rows, json_each(rows.value) record
-  ORDER BY pending.id`;
+  WHERE NOT pending.is_rejected ORDER BY pending.id`;
 
 /**
  * Replaces the change log with every synced row and every pending transaction, one range of keys

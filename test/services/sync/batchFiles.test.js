@@ -95,6 +95,17 @@ describe("an unreadable batch", () => {
     },
   );
 
+  it("should not come back from another phone that rejected it, after a repair", async () => {
+    const third = await joinPhone(first);
+    await createSampleOrder(first);
+    await pushAndAlter(unbalanceEntry);
+    await syncInOrder(second, third);
+    await repairSync(second.owner);
+    await syncInOrder(third, second);
+
+    expect(await getSyncStatus(second.owner)).toMatchObject({ hasCorruptData: false });
+  });
+
   it("should ask for an app update when it is from a newer version", async () => {
     await createSampleOrder(first);
     await pushAndAlter(raiseVersion);
