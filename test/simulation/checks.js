@@ -27,11 +27,15 @@ const listMismatchedPhotos = async (world, device) => {
   return photos.filter(({ id, deletedAt }) => fileNames.includes(`${id}.jpg`) !== !deletedAt);
 };
 
+const EXCESS_WRITE_OFFS = `
+  SELECT order_id id FROM order_summaries WHERE written_off_paise > 0 AND balance_paise < 0`;
+
 /** Each returns the faults that it finds on one device. */
 const CHECKS = {
   differentTables: listDifferentTables,
   missingRecords: listMissingRecords,
   pendingTransactions: (world, device) => selectIds(device, "SELECT id FROM pending_transactions"),
+  excessWriteOffs: (world, device) => selectIds(device, EXCESS_WRITE_OFFS),
   // The audit also reports repeated invoice numbers.
   failedAuditChecks: (world, { context }) => auditLedger(context),
   mismatchedPhotos: listMismatchedPhotos,

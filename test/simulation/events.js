@@ -11,7 +11,11 @@ import {
   signInOwner,
 } from "./devices";
 import { backUpDevice, emptyDrive, joinDevice, restoreDevice } from "./recoveryEvents";
-import { performShopAction } from "./shopActions";
+import { performConflictingAction, performShopAction } from "./shopActions";
+
+const collectRecordIds = async (world, device) => {
+  for (const id of await listRecordIds(device)) world.recordIds.add(id);
+};
 
 export const workOffline = async (world, device) => {
   const { random } = world;
@@ -20,7 +24,16 @@ export const workOffline = async (world, device) => {
     await performShopAction(await signInOwner(device, random), random);
     world.countEvent("actions");
   }
-  for (const id of await listRecordIds(device)) world.recordIds.add(id);
+  await collectRecordIds(world, device);
+};
+
+const changeOrderConcurrently = async (world) => {
+  const { devices, random } = world;
+  for (const device of devices) {
+    await performConflictingAction(await signInOwner(device, random), random);
+    world.countEvent("actions");
+    await collectRecordIds(world, device);
+  }
 };
 
 const syncWithDriveFault = (world, device) => {
@@ -59,7 +72,8 @@ const uploadEmptyBatches = async ({ business, driveClock }, { context }) => {
 };
 
 const WEIGHTED_EVENTS = [
-  [workOffline, 36],
+  [workOffline, 33],
+  [changeOrderConcurrently, 3],
   [attemptSync, 14],
   [syncWithDriveFault, 12],
   [crashDuringSync, 8],

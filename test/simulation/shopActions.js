@@ -1,20 +1,23 @@
-// The writes that `performRandomAction` leaves out: settings, staff, stores and photos.
 import { updateBusiness } from "../../src/services/business/updateBusiness";
 import { createExpenseCategory } from "../../src/services/catalog/expenseCategories";
 import { setPrices } from "../../src/services/catalog/prices";
 import { updateService } from "../../src/services/catalog/services";
+import { cancelOrder, correctInvoice } from "../../src/services/orders/amendOrder";
+import { writeOffBalance } from "../../src/services/payments/amendPayments";
+import { recordPayment } from "../../src/services/payments/recordPayment";
 import { deleteGarmentPhoto } from "../../src/services/photos/savePhotos";
 import { RuleError } from "../../src/services/RuleError";
 import { createStaff, removeStaff, updateStaff } from "../../src/services/staff/staff";
 import { createStore, removeStore, updateStore } from "../../src/services/stores/stores";
 import { renameDevice } from "../../src/services/sync/devices";
-import { drawArguments, performRandomAction } from "../support/randomActions";
+import { ACTIONS, drawArguments, performRandomAction } from "../support/randomActions";
 import { addPhoto } from "../support/syncedPhones";
 
 const STAFF = "SELECT id staff_id FROM staff WHERE deleted_at IS NULL";
 
 const drawName = (random) => ({ name: `Name ${random.getInteger(1, 99)}` });
 
+/** The writes that `performRandomAction` leaves out: settings, staff, stores and photos. */
 const OTHER_ACTIONS = [
   { service: updateBusiness, draw: drawName },
   {
@@ -59,13 +62,10 @@ const OTHER_ACTIONS = [
   },
 ];
 
-/** Calls a random writing service of any kind. A refusal is ignored. */
-export const performShopAction = async (context, random) => {
-  if (random.getBoolean(0.8)) {
-    await performRandomAction(context, random);
-    return;
-  }
-  const action = random.pickItem(OTHER_ACTIONS);
+const CONFLICTING_SERVICES = [writeOffBalance, cancelOrder, correctInvoice, recordPayment];
+
+/** A refusal is ignored. */
+const performAction = async (action, context, random) => {
   const call = await drawArguments(action, context, random);
   try {
     if (call) await action.service(call.context, call.input);
@@ -73,3 +73,19 @@ export const performShopAction = async (context, random) => {
     if (!(error instanceof RuleError)) throw error;
   }
 };
+
+/** Changes the balance of the unpaid order with the lowest id, which other devices choose too. */
+export const performConflictingAction = (context, random) => {
+  const action = random.pickItem(
+    ACTIONS.filter(({ service }) => CONFLICTING_SERVICES.includes(service)),
+  );
+  const subjects = `SELECT * FROM (${action.subjects})
+    WHERE order_id = (SELECT min(order_id) FROM order_summaries WHERE balance_paise > 0)`;
+  return performAction({ ...action, subjects }, context, random);
+};
+
+/** Calls a random writing service of any kind. */
+export const performShopAction = (context, random) =>
+  random.getBoolean(0.8)
+    ? performRandomAction(context, random)
+    : performAction(random.pickItem(OTHER_ACTIONS), context, random);

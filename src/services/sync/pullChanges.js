@@ -1,6 +1,7 @@
 import { applyAllPending, applyPendingAfter } from "./applyPending";
 import { downloadBatch, insertPulledFile } from "./batchFiles";
 import { requestInParallel } from "./driveRequests";
+import { voidExcessWriteOffs } from "./excessWriteOffs";
 import { listBusinessFiles } from "./listing";
 import { insertPhotoFiles } from "./syncPhotos";
 import { updateSyncState } from "./syncState";
@@ -45,6 +46,7 @@ export const pullChanges = async (session) => {
     },
   );
   await applyAllPending(session);
+  await voidExcessWriteOffs(session);
 
   const { photos, isFull, serverTime, clockOffsetMs } = listing;
   await session.database.write(async (transaction) => {
