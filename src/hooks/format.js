@@ -5,8 +5,6 @@ import { createDateFormatters } from "../locales/dateFormatters";
 import { PromptDismissedError } from "./callWithPrompts";
 import { useToday } from "./services";
 
-export { useToday };
-
 // SQLite's SQLITE_FULL text, then the file errors of Android and iOS.
 const STORAGE_FULL_PATTERN = /disk is full|ENOSPC|no space left|out of space|isn.t enough space/i;
 

@@ -2,7 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useActivity } from "../../hooks/accounts";
-import { useFormat, useToday } from "../../hooks/format";
+import { useFormat } from "../../hooks/format";
+import { useToday } from "../../hooks/services";
 import { formatPaiseCompact } from "../../utils/money";
 import { EmptyState, Screen, SelectChip } from "../shared";
 import CardList from "./CardList";

@@ -2,7 +2,8 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useFormat, useToday } from "../../hooks/format";
+import { useFormat } from "../../hooks/format";
+import { useToday } from "../../hooks/services";
 import { gradients, radii, spacing } from "../../styles/theme";
 import { getBusinessDate } from "../../utils/dates";
 import { formatPaise } from "../../utils/money";

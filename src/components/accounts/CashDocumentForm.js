@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { useCurrentDocument, useSaveDocument } from "../../hooks/accounts";
 import { useDrawer } from "../../hooks/drawer";
-import { useToday } from "../../hooks/format";
 import { useDiscardGuard, useFormSubmit } from "../../hooks/forms";
+import { useToday } from "../../hooks/services";
 import { useSuccessFeedback } from "../../hooks/successFeedback";
 import { formatPaiseForInput, parseRupees } from "../../utils/money";
 import {

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { useFormat, useToday } from "../../hooks/format";
+import { useFormat } from "../../hooks/format";
+import { useToday } from "../../hooks/services";
 import { addDays, addMonths, getMonthEnd } from "../../utils/dates";
 import { DateChip, IconButton, Row, Text } from "../shared";
 

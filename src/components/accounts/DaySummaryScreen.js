@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useDaySummary } from "../../hooks/drawer";
-import { useFormat, useToday } from "../../hooks/format";
-import { usePermission } from "../../hooks/services";
+import { useFormat } from "../../hooks/format";
+import { usePermission, useToday } from "../../hooks/services";
 import { translateName } from "../../locales/translateName";
 import { PERMISSIONS } from "../../services/permissions";
 import { PAYMENT_METHOD_ICONS } from "../../styles/theme";

@@ -2,8 +2,8 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAccountName, useJournalAccounts } from "../../hooks/accounts";
-import { useToday } from "../../hooks/format";
 import { createPeriod, CUSTOM_PERIOD_NAME } from "../../hooks/period";
+import { useToday } from "../../hooks/services";
 import { formatPaise } from "../../utils/money";
 import { PERIOD_NAMES } from "../../utils/periods";
 import StoreFilterChip from "../reports/StoreFilterChip";

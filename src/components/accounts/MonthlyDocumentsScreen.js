@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useMonthlyDocuments } from "../../hooks/accounts";
-import { useFormat, useToday } from "../../hooks/format";
+import { useFormat } from "../../hooks/format";
+import { useToday } from "../../hooks/services";
 import { translateName } from "../../locales/translateName";
 import { spacing } from "../../styles/theme";
 import { formatPaiseCompact } from "../../utils/money";

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { useRegister } from "../../hooks/accounts";
 import { useDrawer } from "../../hooks/drawer";
-import { useToday } from "../../hooks/format";
+import { useToday } from "../../hooks/services";
 import { spacing } from "../../styles/theme";
 import { AmountRow, Card, EmptyState, IconButton, Screen } from "../shared";
 import CardList from "./CardList";

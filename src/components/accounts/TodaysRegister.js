@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useRegister } from "../../hooks/accounts";
-import { useToday } from "../../hooks/format";
+import { useToday } from "../../hooks/services";
 import { spacing } from "../../styles/theme";
 import { Button, Card, DateDialog, Divider, QueryState, SectionTitle, Text } from "../shared";
 import DocumentSheet from "./DocumentSheet";

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useFormat, useToday } from "../../hooks/format";
-import { usePermission } from "../../hooks/services";
+import { useFormat } from "../../hooks/format";
+import { usePermission, useToday } from "../../hooks/services";
 import { useSyncOverview, useSyncScheduler } from "../../hooks/sync";
 import { PERMISSIONS } from "../../services/permissions";
 import { MAX_COUNTED_CHANGES } from "../../services/sync/syncStatus";

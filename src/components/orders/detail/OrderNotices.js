@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { useFormat, useToday } from "../../../hooks/format";
+import { useFormat } from "../../../hooks/format";
+import { useToday } from "../../../hooks/services";
 import { countDays, getBusinessDate } from "../../../utils/dates";
 import { Banner } from "../../shared";
 

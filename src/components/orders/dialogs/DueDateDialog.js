@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
-import { useToday } from "../../../hooks/format";
 import { useSetOrderDueDate } from "../../../hooks/orders";
+import { useToday } from "../../../hooks/services";
 import { DateDialog, useToast } from "../../shared";
 
 const DueDateDialog = ({ order, onClose }) => {

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat, useToday } from "../../../hooks/format";
+import { useFormat } from "../../../hooks/format";
+import { useToday } from "../../../hooks/services";
 import { addDays } from "../../../utils/dates";
 import { DateDialog, SelectChip } from "../../shared";
 

@@ -2,7 +2,8 @@ import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useBusiness, useUpdateBusiness } from "../../../hooks/business";
-import { useFormat, useToday } from "../../../hooks/format";
+import { useFormat } from "../../../hooks/format";
+import { useToday } from "../../../hooks/services";
 import { TURNAROUND_DAYS_RANGE } from "../../../services/business/businessFields";
 import { addDays } from "../../../utils/dates";
 import { formatPercentForInput, parsePercent } from "../../../utils/decimal";
