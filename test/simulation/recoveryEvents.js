@@ -46,9 +46,10 @@ export const restoreDevice = async (world, device) => {
   const context = await signInOwner(device, random);
   const source = openDriveBackup(context, random.pickItem(backups));
 
-  if (random.getBoolean(0.2)) device.remainingStatementCount = random.getInteger(0, 50);
   await runWithFaults(world, device, async () => {
-    await restoreBackup(context, await previewRestore(context, { source }));
+    const preview = await previewRestore(context, { source });
+    if (random.getBoolean(0.2)) device.remainingStatementCount = random.getInteger(0, 50);
+    await restoreBackup(context, preview);
     device.isRestored = true;
     world.countEvent("restores");
   });

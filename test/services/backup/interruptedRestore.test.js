@@ -10,6 +10,9 @@ import { createSampleOrder, selectRows } from "../../support/builders";
 import { interceptStatements } from "../../support/interceptStatements";
 import { addPhoto } from "../../support/syncedPhones";
 
+// Two of these tests run one whole restore for each write step.
+jest.setTimeout(240_000);
+
 const WRITING_STATEMENT = /^(BEGIN|COMMIT|UPDATE|DELETE)/;
 
 /** Calls `onStep()` before and after each call of the named methods. */
