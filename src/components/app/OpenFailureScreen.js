@@ -11,13 +11,14 @@ import FailureScreen from "./FailureScreen";
 import RuntimeProvider from "./RuntimeProvider";
 
 const RecoveryScreen = ({ runtime, reopen, onBack }) => {
+  const { t } = useTranslation();
   useBackButton(onBack);
 
   return (
     <RuntimeProvider runtime={runtime} reopen={reopen}>
       <SyncProvider>
         <Portal.Host>
-          <JoinBusinessScreen onBack={onBack} />
+          <JoinBusinessScreen warning={t("backup.join.recoveryWarning")} onBack={onBack} />
         </Portal.Host>
       </SyncProvider>
     </RuntimeProvider>

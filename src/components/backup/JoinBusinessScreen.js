@@ -95,13 +95,14 @@ const DriveCard = () => {
 };
 
 /** For a phone without usable data. Outside a navigator, `onBack` leaves the screen. */
-const JoinBusinessScreen = ({ onBack }) => {
+const JoinBusinessScreen = ({ warning, onBack }) => {
   const { t } = useTranslation();
   const isDriveConfigured = useIsDriveConfigured();
   const { preview, restore } = useRestoreFlow();
 
   return (
     <Screen title={t("backup.join.title")} onLeadingPress={onBack}>
+      {Boolean(warning) && <Banner tone="error" message={warning} />}
       {isDriveConfigured ? (
         <DriveCard />
       ) : (

@@ -9,8 +9,12 @@ import { openDatabase } from "./openDatabase";
 export const openBusinessData = async (adapters) => {
   const name = getDatabaseName(await getLiveGeneration(adapters));
   const database = await openDatabase(adapters.sqlite, name);
-  const device = await loadDeviceIdentity({ ...adapters, database });
-  return { database, device };
+  try {
+    return { database, device: await loadDeviceIdentity({ ...adapters, database }) };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
 };
 
 /** Opens an empty database in memory, from which to restore when the live one does not open. */
