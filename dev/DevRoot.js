@@ -8,7 +8,7 @@ import App from "../src/App";
 import { createI18n } from "../src/locales/i18n";
 import { FONT_ASSETS } from "../src/styles/fonts";
 import { paperSettings, paperTheme } from "../src/styles/libraryThemes";
-import { applyReset, hasBusiness, openDevData } from "./devData";
+import { applyDamage, applyReset, hasBusiness, openDevData } from "./devData";
 import DevFrame from "./panel/DevFrame";
 import DevPanel from "./panel/DevPanel";
 import StartScreen from "./panel/StartScreen";
@@ -21,6 +21,7 @@ const prepareLaunch = async () => {
   const host = await createDeviceStandIns();
   await applyReset(host);
   const adapters = await createStandIns(host);
+  await applyDamage(adapters);
   // If the database does not open, App shows its own screen for that.
   return { adapters, isStarted: await hasBusiness(adapters).catch(() => true) };
 };

@@ -5,16 +5,16 @@ import { getBusiness } from "../src/services/business/getBusiness";
 import {
   deleteGenerationsBefore,
   GENERATION_DIRECTORY,
+  getDatabaseName,
   getLiveGeneration,
 } from "../src/services/database/generations";
 import { openBusinessData } from "../src/services/database/openBusinessData";
 import { PHOTO_DIRECTORY } from "../src/services/photos/photoRows";
 import { generateDemoShop } from "./demoShop/generateDemoShop";
 import { bulkLoadSqlite } from "./standIns/device/bulkLoadSqlite";
-import { DEVICE_NAME_KEY, DEVICE_NAMES, scopeToDevice } from "./standIns/device/simulatedDevices";
+import { DEVICE_NAMES, scopeToDevice } from "./standIns/device/simulatedDevices";
 import { DRIVE_DIRECTORY } from "./standIns/drive/storedBackend";
-
-const RESET_REQUEST_KEY = "dev.isResetRequested";
+import { DAMAGE_REQUEST_KEY, DEVICE_NAME_KEY, RESET_REQUEST_KEY } from "./storageKeys";
 
 /** Runs `work(context)` on the database. App must not be mounted, as it holds its own connection. */
 const withBusinessData = async (adapters, work) => {
@@ -29,10 +29,11 @@ const withBusinessData = async (adapters, work) => {
 export const hasBusiness = async (adapters) =>
   Boolean(await withBusinessData(adapters, getBusiness));
 
+/** The seed determines every id, so each simulated device gets a business of its own. */
 export const writeDemoShop = ({ host, deviceName }, onProgress) => {
   const sqlite = Platform.OS === "web" ? bulkLoadSqlite : host.sqlite;
   return withBusinessData(scopeToDevice({ ...host, sqlite }, deviceName), (context) =>
-    generateDemoShop(context, { onProgress }),
+    generateDemoShop(context, { seed: DEVICE_NAMES.indexOf(deviceName) + 1, onProgress }),
   );
 };
 
@@ -47,15 +48,26 @@ export const openDevData = async (adapters) => {
   return openBusinessData(adapters);
 };
 
-export const switchDevice = async ({ storage }, deviceName) => {
-  await storage.setItem(DEVICE_NAME_KEY, deviceName);
+const reloadWith = async ({ storage }, key, value) => {
+  await storage.setItem(key, value);
   await reloadAppAsync();
 };
 
-/** An open database cannot be deleted, so this reloads and leaves the work to `applyReset`. */
-export const requestReset = async ({ storage }) => {
-  await storage.setItem(RESET_REQUEST_KEY, "true");
-  await reloadAppAsync();
+export const switchDevice = (host, deviceName) => reloadWith(host, DEVICE_NAME_KEY, deviceName);
+
+// App holds the database open, so these two reload and leave the work to the next launch.
+export const requestReset = (host) => reloadWith(host, RESET_REQUEST_KEY, "true");
+
+export const requestDamage = (adapters) => reloadWith(adapters, DAMAGE_REQUEST_KEY, "true");
+
+/** If that was requested, drops a table without which the database does not open. */
+export const applyDamage = async (adapters) => {
+  if (!(await adapters.storage.getItem(DAMAGE_REQUEST_KEY))) return;
+  await adapters.storage.removeItem(DAMAGE_REQUEST_KEY);
+  const name = getDatabaseName(await getLiveGeneration(adapters));
+  const connection = await adapters.sqlite.openConnection(name);
+  await connection.execAsync("DROP TABLE IF EXISTS sync_state");
+  await connection.closeAsync();
 };
 
 /** Deletes the data of every simulated device and of the simulated Drive, if that was requested. */

@@ -2,7 +2,7 @@ import { addMonths, countDays, getBusinessDate, getMonthStart } from "../../src/
 import { generateShop } from "./generateShop";
 
 /** Writes the demo shop: two stores and six whole months of history before the current one. */
-export const generateDemoShop = (context, { onProgress } = {}) => {
+export const generateDemoShop = (context, { seed = 1, onProgress } = {}) => {
   const today = getBusinessDate(context.clock.now());
   return generateShop(context, {
     orderCount: 240,
@@ -11,7 +11,7 @@ export const generateDemoShop = (context, { onProgress } = {}) => {
     customerCount: 60,
     growthFactor: 4,
     drawerDayCount: 7,
-    seed: 1,
+    seed,
     onProgress,
   });
 };

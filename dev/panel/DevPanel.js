@@ -1,5 +1,5 @@
 import { Button, Screen, SectionTitle } from "../../src/components/shared";
-import { requestReset } from "../devData";
+import { requestDamage, requestReset } from "../devData";
 import DriveSection from "../standIns/drive/PanelSection";
 import PrintingSection from "../standIns/printing/PanelSection";
 import TestLoginList from "./TestLoginList";
@@ -11,6 +11,12 @@ const DevPanel = ({ adapters }) => (
     <SectionTitle title="Printing and sharing" />
     <PrintingSection adapters={adapters} />
     <SectionTitle title="Data" />
+    <Button
+      variant="secondary"
+      size="small"
+      label="Damage this phone's database"
+      onPress={() => requestDamage(adapters)}
+    />
     <Button
       variant="danger"
       size="small"

@@ -1,9 +1,8 @@
 // Connecting and restoring change a shop, so each scene starts in an empty browser profile.
-import { DEVICE_NAME_KEY } from "../../dev/standIns/device/simulatedDevices";
-import { DRIVE_FAULT_KEY } from "../../dev/standIns/drive/faults";
+import { DAMAGE_REQUEST_KEY, DEVICE_NAME_KEY, DRIVE_FAULT_KEY } from "../../dev/storageKeys";
+import { completeFirstRun } from "../support/firstRun";
 
 const LONG_TASK = { timeout: 120_000 };
-const BUSINESS_NAME = "Sample Dry Cleaners";
 
 /** Sets what the dev panel would, and reloads. */
 const relaunchWith = async ({ page }, key, value) => {
@@ -25,6 +24,8 @@ const openBackupScreen = async ({ t, tap }) => {
 
 const waitForBackup = ({ t, waitForText }) =>
   waitForText(new RegExp(t("backup.drive.lastBackup", { time: "\\d.*" })), LONG_TASK);
+
+const chooseBusiness = ({ t, tap }) => tap(new RegExp(t("backup.join.updatedAt", { time: ".*" })));
 
 const pickFile = async ({ page, t, tap }, file) => {
   const fileChooser = page.waitForEvent("filechooser");
@@ -60,7 +61,7 @@ const showJoin = async (app) => {
   await capture("join");
   await tap(t("backup.join.signIn"));
   await capture("join-choose");
-  await tap(BUSINESS_NAME);
+  await chooseBusiness(app);
   await waitForText(t("auth.instruction"), LONG_TASK);
   await signIn("owner");
   await openBackupScreen(app);
@@ -126,8 +127,22 @@ export const scenes = [
       await pickFile(app, backupPath);
       await waitForText(t("backup.restore.confirmTitle"));
       await capture("confirm-file");
+
+      await relaunchWith(app, DAMAGE_REQUEST_KEY, "true");
+      await waitForText(t("backup.restore.title"));
+      await capture("open-failure");
+      await tap(t("backup.restore.title"));
+      await capture("recovery");
+      await pickFile(app, backupPath);
+      await waitForText(t("backup.restore.confirmTitle"));
+      await capture("confirm-recovery");
       await tap(t("backup.restore.confirm"));
       await waitForText(t("auth.instruction"), LONG_TASK);
+
+      await relaunchWith(app, DRIVE_FAULT_KEY, "notConfigured");
+      await app.signIn("owner");
+      await openBackupScreen(app);
+      await capture("not-configured");
     },
   },
   {
@@ -135,17 +150,22 @@ export const scenes = [
     isEmpty: true,
     run: async (app) => {
       const { capture, t, tap, waitForText } = app;
-      await startDemoShop(app);
+      await completeFirstRun(app);
       await openBackupScreen(app);
       await tap(t("backup.connect.action"));
       await waitForBackup(app);
 
+      // A slow Drive keeps the join's progress sheet open.
+      await relaunchWith(app, `B-${DRIVE_FAULT_KEY}`, "slow");
+      await waitForText(t("auth.forgotPin"));
       await relaunchWith(app, DEVICE_NAME_KEY, "B");
-      await startDemoShop(app);
+      await app.startEmpty();
+      await completeFirstRun(app);
       await openBackupScreen(app);
       await tap(t("backup.connect.action"));
+      await waitForText(t("backup.join.otherTitle"));
       await capture();
-      await tap(BUSINESS_NAME);
+      await chooseBusiness(app);
       await capture("confirm-join");
       await tap(t("backup.join.confirm"));
       await tap(t("common.dismiss"));

@@ -1,4 +1,5 @@
-export const DEVICE_NAME_KEY = "dev.deviceName";
+import { DEVICE_NAME_KEY } from "../../storageKeys";
+
 export const DEVICE_NAMES = ["A", "B"];
 
 /** Passes the first argument of each method through `mapName`. */

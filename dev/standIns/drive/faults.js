@@ -1,6 +1,5 @@
 import { DRIVE_ERROR_CODES } from "../../../src/services/sync/DriveError";
 
-export const DRIVE_FAULT_KEY = "dev.driveFault";
 const SLOW_LATENCY_MS = 1500;
 
 export const DRIVE_FAULTS = {
@@ -10,11 +9,13 @@ export const DRIVE_FAULTS = {
   offline: { label: "Offline", isOnline: false },
   full: { label: "Full", quotaBytes: 0 },
   unavailable: { label: "Not answering", errorCode: DRIVE_ERROR_CODES.unavailable },
+  notConfigured: { label: "Not in this build", isConfigured: false },
 };
 
-export const applyFault = ({ drive, network }, faultName) => {
+export const applyFault = ({ drive, driveAuth, network }, faultName) => {
   const fault = DRIVE_FAULTS[faultName];
   const { latencyMs = 0, quotaBytes = Infinity, isOnline = true, isWifi = true } = fault;
+  driveAuth.isConfigured = fault.isConfigured ?? true;
   drive.clearFaults();
   if (fault.errorCode) drive.injectFault({ code: fault.errorCode, count: Infinity });
   drive.setLatencyMs(latencyMs);

@@ -2,7 +2,8 @@ import { createStore } from "zustand";
 
 import { getAccountEmail } from "../../../src/services/sync/connection";
 import { createDriveFakes } from "../../../test/fakes/drive";
-import { applyFault, DRIVE_FAULT_KEY } from "./faults";
+import { DRIVE_FAULT_KEY } from "../../storageKeys";
+import { applyFault } from "./faults";
 import { loadBackend, storeWrites } from "./storedBackend";
 
 /** `drivePanelStore` holds the fault that the dev panel has set for this device. */
