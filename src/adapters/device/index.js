@@ -8,6 +8,7 @@ import { documentPicker } from "./documentPicker";
 import { files } from "./files";
 import { haptics } from "./haptics";
 import { images } from "./images";
+import KeepAwake from "./KeepAwake";
 import { sqlite } from "./sqlite";
 
 export const createDeviceAdapters = () => ({
@@ -22,5 +23,6 @@ export const createDeviceAdapters = () => ({
   haptics,
   documentPicker,
   DatePicker,
+  KeepAwake,
   openSystemSettings: () => Linking.openSettings(),
 });

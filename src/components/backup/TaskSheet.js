@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAdapters } from "../../context/AdaptersContext";
 import { isCancellation } from "../../hooks/backup";
 import { useSyncScheduler } from "../../hooks/sync";
 import { Button, ConfirmDialog, ErrorBanner, Sheet } from "../shared";
@@ -8,11 +9,13 @@ import TaskProgress from "./TaskProgress";
 
 const RunningTaskSheet = ({ title }) => {
   const { t } = useTranslation();
+  const { KeepAwake } = useAdapters();
   const { cancel } = useSyncScheduler();
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
 
   return (
     <>
+      <KeepAwake />
       <Sheet
         title={title}
         subtitle={t("backup.task.keepOpen")}

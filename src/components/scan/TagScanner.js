@@ -11,7 +11,7 @@ const RESCAN_DELAY_MS = 2000;
 const WINDOW_HEIGHT_RATIO = 0.32;
 
 const TagScanner = ({ mode, hint, isEnabled, isTorchOn, onScan }) => {
-  const { camera, clock } = useAdapters();
+  const { camera, clock, KeepAwake } = useAdapters();
   const { height } = useWindowDimensions();
   const isScreenVisible = useIsScreenVisible();
   const lastSeenAtRef = useRef(new Map());
@@ -29,11 +29,14 @@ const TagScanner = ({ mode, hint, isEnabled, isTorchOn, onScan }) => {
   return (
     <View style={[styles.viewfinder, { height: height * WINDOW_HEIGHT_RATIO }]}>
       {isEnabled && isScreenVisible && (
-        <camera.Preview
-          style={StyleSheet.absoluteFill}
-          isTorchOn={isTorchOn}
-          onCodeScanned={handleCode}
-        />
+        <>
+          <camera.Preview
+            style={StyleSheet.absoluteFill}
+            isTorchOn={isTorchOn}
+            onCodeScanned={handleCode}
+          />
+          <KeepAwake />
+        </>
       )}
       <View style={styles.frame} />
       <View style={styles.hint}>

@@ -9,6 +9,7 @@ import { createFakeStorage } from "./fakeStorage";
 import { createSeededRandom } from "./seededRandom";
 
 const FakeDatePicker = (props) => <View testID="date-picker" {...props} />;
+const FakeKeepAwake = () => <View testID="keep-awake" />;
 
 export const createDeviceFakes = () => ({
   clock: createFakeClock(),
@@ -22,5 +23,6 @@ export const createDeviceFakes = () => ({
   haptics: { notifySuccess: jest.fn(), notifyError: jest.fn(), notifySelection: jest.fn() },
   documentPicker: createFakeDocumentPicker(),
   DatePicker: FakeDatePicker,
+  KeepAwake: FakeKeepAwake,
   openSystemSettings: jest.fn(),
 });
