@@ -6,6 +6,12 @@ import { subscribeToAppState } from "./focus";
 
 const QUERY_KEY = ["cameraPermission"];
 
+// Android pauses the app for a request even if the permission is granted, which stops the camera.
+const obtainPermission = async (camera) => {
+  const permission = await camera.getPermission();
+  return permission.isGranted ? permission : camera.requestPermission();
+};
+
 /**
  * Asks for the camera on mount. `status` is "pending", "granted" or "denied". `request()` asks
  * again, or opens the system settings once the system no longer shows its dialog.
@@ -15,7 +21,9 @@ export const useCameraPermission = () => {
   const queryClient = useQueryClient();
   const { data, isPending, refetch } = useQuery({
     queryKey: QUERY_KEY,
-    queryFn: () => camera.requestPermission(),
+    queryFn: () => obtainPermission(camera),
+    // Every commit invalidates every query, and a refetch would show the system's dialog again.
+    staleTime: "static",
   });
 
   // The permission may have been granted in the system settings while the app was in the background.

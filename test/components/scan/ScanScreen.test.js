@@ -164,4 +164,34 @@ describe("ScanScreen", () => {
 
     expect(app.adapters.openSystemSettings).toHaveBeenCalledTimes(1);
   });
+
+  it("should not request a permission that is already granted", async () => {
+    const app = await renderApp({ business, role: "workshop" });
+    const requestPermission = jest.spyOn(app.adapters.camera, "requestPermission");
+
+    await app.tap("Scan");
+    await screen.findByTestId("camera-preview");
+
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
+
+  it("should not request a denied permission again after a commit", async () => {
+    const app = await renderApp({ business, role: "workshop" });
+    app.adapters.camera.setPermission({ isGranted: false });
+    const requestPermission = jest.spyOn(app.adapters.camera, "requestPermission");
+    await app.tap("Scan");
+    await app.tap("Washed");
+
+    await app.fill("Tag code", "7KQ4M2XD");
+    await app.tap("Mark washed");
+    await screen.findByText(/No bleach/);
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it("should disable the display timeout while the camera runs", async () => {
+    await openScan();
+
+    expect(await screen.findByTestId("keep-awake")).toBeOnTheScreen();
+  });
 });
