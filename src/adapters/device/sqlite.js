@@ -5,6 +5,7 @@ import { files, readFileRange } from "./files";
 
 const DATABASE_DIRECTORY = "SQLite";
 const MAX_CACHED_STATEMENT_COUNT = 200;
+const BUSY_TIMEOUT_MS = 5000;
 
 /**
  * Opens an expo-sqlite connection that reuses prepared statements. The library's own `runAsync`
@@ -60,6 +61,8 @@ export const sqlite = {
   openConnection: async (name) => {
     const connection = await openCachingConnection(name);
     try {
+      // A connection locks the file while it closes, and by default the others fail at once.
+      await connection.execAsync(`PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS}`);
       // With synchronous = NORMAL, WAL mode can lose the last commits on power loss.
       await connection.execAsync("PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL");
     } catch (error) {

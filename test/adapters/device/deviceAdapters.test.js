@@ -76,6 +76,10 @@ describe("the SQLite adapter", () => {
     );
   });
 
+  it("should set the busy timeout before the first statement that needs a lock", () => {
+    expect(nativeConnection.execAsync).toHaveBeenNthCalledWith(1, "PRAGMA busy_timeout = 5000");
+  });
+
   it("should prepare a repeated statement once", async () => {
     await connection.getAllAsync("SELECT ? id", [1]);
 
