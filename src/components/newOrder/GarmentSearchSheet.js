@@ -10,7 +10,7 @@ import { Divider, ListRow, SearchField, Sheet } from "../shared";
 import { formatListPrice } from "./lineText";
 import { useAddItem } from "./useAddItem";
 
-const GarmentSearchSheet = ({ menu, onClose }) => {
+const GarmentSearch = ({ menu, onClose }) => {
   const { t } = useTranslation();
   const addItem = useAddItem();
   const [searchText, setSearchText] = useState("");
@@ -36,7 +36,7 @@ const GarmentSearchSheet = ({ menu, onClose }) => {
   );
 
   return (
-    <Sheet title={translateName(t, menu.serviceName)} isTall isScrollable={false} onClose={onClose}>
+    <>
       <SearchField
         value={searchText}
         onChangeText={setSearchText}
@@ -63,6 +63,15 @@ const GarmentSearchSheet = ({ menu, onClose }) => {
         )}
         contentContainerStyle={styles.list}
       />
+    </>
+  );
+};
+
+const GarmentSearchSheet = ({ menu, onClose }) => {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={translateName(t, menu.serviceName)} isTall isScrollable={false} onClose={onClose}>
+      <GarmentSearch menu={menu} onClose={onClose} />
     </Sheet>
   );
 };

@@ -118,6 +118,9 @@ const SheetModal = ({
  * A bottom sheet. It renders through a portal and not in a native modal, because iOS cannot
  * present a second native modal beside an open one. The sheet opened last is on top. With
  * `hasChanges`, dismissing it asks first.
+ *
+ * Keep a text input's state in a component inside the sheet. Props reach a portal one commit late,
+ * so a `value` from outside resets the native text on every keystroke.
  */
 const Sheet = ({ isVisible = true, ...modalProps }) => {
   // A portal renders outside the screen, so the screen's navigation contexts are provided again.
