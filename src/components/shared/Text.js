@@ -16,12 +16,19 @@ const Text = ({
   ...textProps
 }) => {
   const { i18n } = useTranslation();
+  const { lineHeight, ...font } = getFontStyle(
+    textVariants[variant],
+    i18n.language,
+    String(textProps.children),
+  );
 
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        getFontStyle(textVariants[variant], i18n.language, String(textProps.children)),
+        font,
+        // If a fixed line height exceeds the rounded frame, iOS shrinks the font to its minimum.
+        textProps.adjustsFontSizeToFit ? { minHeight: lineHeight } : { lineHeight },
         { color: color ?? getForegroundColor(tone), textAlign: align },
         isTabular && styles.tabular,
         style,
