@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useLayoutEffect, useState } from "react";
 import { Keyboard, Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -9,14 +9,15 @@ const HIDE_EVENTS = ["keyboardWillHide", "keyboardDidHide"];
 const getCurrentHeight = () => (Keyboard.isVisible() ? Keyboard.metrics().height : 0);
 
 /**
- * Returns how far the keyboard extends above the bottom safe area, in dp. Unlike
- * KeyboardAvoidingView, it also accounts for a keyboard that was open before the caller mounted.
+ * Returns how far the keyboard extends above the bottom safe area, in dp, or above the tab bar if
+ * `tabBarHeight` is given. Unlike KeyboardAvoidingView, it also accounts for a keyboard that was
+ * open before the caller mounted.
  */
-export const useKeyboardOverlap = () => {
+export const useKeyboardOverlap = (tabBarHeight) => {
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(getCurrentHeight);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     const subscriptions = [
       ...SHOW_EVENTS.map((name) =>
         Keyboard.addListener(name, (event) => setHeight(event.endCoordinates.height)),
@@ -27,5 +28,6 @@ export const useKeyboardOverlap = () => {
   }, []);
 
   // iOS measures the keyboard from the screen edge, Android from the navigation bar.
-  return Platform.OS === "ios" ? Math.max(height - insets.bottom, 0) : height;
+  const heightFromEdge = Platform.OS === "ios" ? height : height + insets.bottom;
+  return Math.max(heightFromEdge - (tabBarHeight ?? insets.bottom), 0);
 };

@@ -1,3 +1,5 @@
+import { BottomTabBarHeightCallbackContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -31,8 +33,13 @@ const TabButton = ({ icon, label, isSelected, onPress }) => {
 
 const TabBar = ({ state, descriptors, navigation, insets }) => {
   const { t } = useTranslation();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const { icon, labelKey } = descriptors[key].options.tab;
         if (!icon) return null;

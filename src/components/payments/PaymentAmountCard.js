@@ -3,6 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput } from "react-native";
 
+import { useInputFocus } from "../../hooks/inputFocus";
 import { getFontStyle } from "../../styles/fonts";
 import { colors, spacing, textVariants } from "../../styles/theme";
 import { formatPaise, parseAmount, parseRupees } from "../../utils/money";
@@ -25,6 +26,11 @@ const PaymentAmountCard = ({ control, balancePaise, remainingPaise }) => {
     control,
     name: "amount",
     rules: { validate: getAmountError, deps: ["tendered"] },
+  });
+  const [, focusProps] = useInputFocus({
+    value: text,
+    selectTextOnFocus: true,
+    onBlur: () => setIsEditing(parseRupees(text) === null),
   });
   const { fontFamily, fontSize, lineHeight } = getFontStyle(textVariants.hero, i18n.language);
 
@@ -49,7 +55,6 @@ const PaymentAmountCard = ({ control, balancePaise, remainingPaise }) => {
         </Text>
         <TextInput
           autoFocus
-          selectTextOnFocus
           accessibilityLabel={t("common.amount")}
           inputMode="decimal"
           maxLength={20}
@@ -57,8 +62,8 @@ const PaymentAmountCard = ({ control, balancePaise, remainingPaise }) => {
           cursorColor={colors.primary}
           value={text}
           onChangeText={onChange}
-          onBlur={() => setIsEditing(parseRupees(text) === null)}
           style={[styles.input, { fontFamily, fontSize, height: lineHeight }]}
+          {...focusProps}
         />
         {caption}
       </Card>

@@ -1,6 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useKeyboardOverlap } from "../../hooks/keyboard";
 import { colors, spacing } from "../../styles/theme";
 import ScreenHeader from "./ScreenHeader";
 
@@ -22,15 +25,12 @@ const Screen = ({
   const insets = useSafeAreaInsets();
   // The tab bar already covers the bottom inset.
   const bottomInset = isTab ? 0 : insets.bottom;
+  const keyboardOverlap = useKeyboardOverlap(useContext(BottomTabBarHeightContext));
   const hasTitleBar = !header && title !== undefined;
 
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
-      style={[styles.screen, { paddingTop: insets.top }]}
-    >
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: keyboardOverlap }]}>
       {header}
       {hasTitleBar && (
         <ScreenHeader
@@ -59,7 +59,7 @@ const Screen = ({
       {Boolean(footer) && (
         <View style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}>{footer}</View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 };
 

@@ -1,38 +1,17 @@
-import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
+import { useInputFocus } from "../../hooks/inputFocus";
 import { getFontStyle } from "../../styles/fonts";
 import { colors, spacing, textVariants, TOUCH_TARGET } from "../../styles/theme";
 import Field, { inputStyles } from "./Field";
 import Text, { MAX_FONT_SCALE } from "./Text";
 
-const TextField = ({
-  label,
-  error,
-  hint,
-  prefix,
-  suffix,
-  left,
-  right,
-  onFocus,
-  onBlur,
-  style,
-  ...inputProps
-}) => {
+const TextField = ({ label, error, hint, prefix, suffix, left, right, style, ...inputProps }) => {
   const { i18n } = useTranslation();
-  const [isFocused, setIsFocused] = useState(false);
+  const [isFocused, focusProps] = useInputFocus(inputProps);
   // A line height on a single-line TextInput moves its text off center on iOS.
   const { fontFamily, fontSize } = getFontStyle(textVariants.body, i18n.language, inputProps.value);
-
-  const handleFocus = (event) => {
-    setIsFocused(true);
-    onFocus?.(event);
-  };
-  const handleBlur = (event) => {
-    setIsFocused(false);
-    onBlur?.(event);
-  };
 
   return (
     <Field label={label} error={error} hint={hint} style={style}>
@@ -51,10 +30,9 @@ const TextField = ({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           selectionHandleColor={colors.primary}
-          onFocus={handleFocus}
-          onBlur={handleBlur}
           style={[styles.input, { fontFamily, fontSize }, inputProps.multiline && styles.multiline]}
           {...inputProps}
+          {...focusProps}
         />
         {Boolean(suffix) && <Text tone="secondary">{suffix}</Text>}
         {right}
