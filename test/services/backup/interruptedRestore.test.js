@@ -41,14 +41,15 @@ describe("an interrupted restore", () => {
   let bytes;
   let photoPath;
 
-  beforeEach(async () => {
+  const setUpPhone = async () => {
     phone = await createFilePhone();
     photoPath = getPhotoPath((await addPhoto(phone.owner, await createSampleOrder(phone))).id);
     bytes = await createBackupBytes(phone);
     await createSampleOrder(phone);
-  });
+  };
+  beforeEach(setUpPhone);
 
-  /** Restarts the phone and names its data. New data then gets a second order again. */
+  /** Restarts the phone and names its data. A phone that has switched is then replaced. */
   const identifyData = async () => {
     const oldDeviceId = phone.owner.device.id;
     phone = await reopenPhone(phone);
@@ -57,7 +58,7 @@ describe("an interrupted restore", () => {
     if (orderCount === 2 && hasOldIdentity) return "old";
 
     const hasPhoto = await phone.owner.files.exists(photoPath);
-    await createSampleOrder(phone);
+    await setUpPhone();
     return orderCount === 1 && hasPhoto && !hasOldIdentity ? "new" : "mixed";
   };
 
