@@ -72,23 +72,29 @@ export const updateStore = (context, { storeId, ...changes }) =>
   });
 
 const requireIdleStore = async (reader, storeId) => {
-  const { hasOtherStore, openOrderCount, staffName } = await reader.get(
+  const { hasOtherStore, openOrderCount, unsettledOrderCount, staffName } = await reader.get(
     `SELECT EXISTS (SELECT 1 FROM stores WHERE id <> $storeId AND NOT is_archived) has_other_store,
             (SELECT count(*) FROM order_summaries INDEXED BY open_orders
              WHERE status = 'open' AND store_id = $storeId) open_order_count,
+            (SELECT count(*) FROM order_summaries INDEXED BY unsettled_orders
+             WHERE balance_paise <> 0 AND store_id = $storeId) unsettled_order_count,
             (SELECT name FROM staff WHERE store_id = $storeId AND deleted_at IS NULL) staff_name`,
     { storeId },
   );
   const cashPaise = await getAccountBalance(reader, { accountId: ACCOUNT_IDS.cash, storeId });
   if (!hasOtherStore) throw new RuleError("LAST_STORE");
   if (openOrderCount > 0) throw new RuleError("STORE_HAS_OPEN_ORDERS", { count: openOrderCount });
+  // An order's money is taken and refunded only in its own store, which must be active for that.
+  if (unsettledOrderCount > 0) {
+    throw new RuleError("STORE_HAS_UNSETTLED_ORDERS", { count: unsettledOrderCount });
+  }
   if (cashPaise !== 0) throw new RuleError("STORE_HAS_CASH", { cashPaise });
   if (staffName) throw new RuleError("STORE_HAS_STAFF", { staffName });
 };
 
 /**
  * Archives a store that has history and deletes one that has none. Refuses the last store, and one
- * with open orders, cash or staff.
+ * with open or unsettled orders, cash or staff.
  * @param {{ storeId: string }} input
  * @returns {Promise<{ hasHistory: boolean }>}
  */

@@ -1,4 +1,5 @@
 import { deliverGarments } from "../../../src/services/garments/deliverGarments";
+import { writeOffBalance } from "../../../src/services/payments/amendPayments";
 import { updateStaff } from "../../../src/services/staff/staff";
 import { suggestStoreCode } from "../../../src/services/stores/storeFields";
 import {
@@ -75,7 +76,11 @@ describe("removeStore", () => {
     const order = await createSampleOrder(business, {}, context);
     await packOrder(business, order);
     await deliverGarments(context, { orderId: order.orderId });
+    return order;
   };
+
+  const addSettledOrder = async () =>
+    writeOffBalance(context, { ...(await deliverSampleOrder()), reason: "Moved away" });
 
   it("should delete a store without history", async () => {
     await removeStore(context, { storeId });
@@ -83,7 +88,7 @@ describe("removeStore", () => {
   });
 
   it("should archive a store with history", async () => {
-    await deliverSampleOrder();
+    await addSettledOrder();
     await removeStore(context, { storeId });
     expect(await listNames(context)).toEqual(["MG Road"]);
     expect(await listNames(context, { shouldIncludeArchived: true })).toEqual([
@@ -93,7 +98,7 @@ describe("removeStore", () => {
   });
 
   it("should continue an archived store's numbers once it is saved again", async () => {
-    await deliverSampleOrder();
+    await addSettledOrder();
     await removeStore(context, { storeId });
     await updateStore(context, { storeId });
     expect((await createSampleOrder(business, {}, context)).invoiceNo).toBe("KL-IN-2");
@@ -103,6 +108,14 @@ describe("removeStore", () => {
     await createSampleOrder(business, {}, context);
     await expect(removeStore(context, { storeId })).rejects.toMatchObject({
       code: "STORE_HAS_OPEN_ORDERS",
+      parameters: { count: 1 },
+    });
+  });
+
+  it("should refuse a store with a delivered order that is unpaid", async () => {
+    await deliverSampleOrder();
+    await expect(removeStore(context, { storeId })).rejects.toMatchObject({
+      code: "STORE_HAS_UNSETTLED_ORDERS",
       parameters: { count: 1 },
     });
   });
