@@ -1,12 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
+import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { useSession } from "../../context/SessionContext";
 import { useCurrentDocument, useSaveDocument } from "../../hooks/accounts";
-import { useDrawer } from "../../hooks/drawer";
 import { useDiscardGuard, useFormSubmit } from "../../hooks/forms";
-import { useToday } from "../../hooks/services";
+import { usePermission, useToday } from "../../hooks/services";
+import { useStores } from "../../hooks/stores";
 import { useSuccessFeedback } from "../../hooks/successFeedback";
+import { PERMISSIONS } from "../../services/permissions";
 import { formatPaiseForInput, parseRupees } from "../../utils/money";
 import {
   Button,
@@ -16,17 +19,39 @@ import {
   FormTextField,
   QueryScreen,
   Screen,
+  SelectChip,
 } from "../shared";
+
+/** Returns the `Screen` props that name the store: a chip if it can be changed, else a subtitle. */
+const useStoreHeader = (storeId, onChange) => {
+  const { t } = useTranslation();
+  const isOwner = usePermission(PERMISSIONS.manageBusiness);
+  const { data: stores = [] } = useStores({ shouldIncludeArchived: true });
+  const options = stores
+    .filter(({ id, isArchived }) => !isArchived || id === storeId)
+    .map(({ id, name }) => ({ value: id, label: name }));
+
+  if (!onChange || !isOwner || options.length < 2) {
+    return { subtitle: stores.find(({ id }) => id === storeId)?.name };
+  }
+  return {
+    right: (
+      <SelectChip title={t("common.store")} options={options} value={storeId} onChange={onChange} />
+    ),
+  };
+};
 
 const LoadedForm = ({ sourceType, document, buildFieldValues, fieldsComponent: Fields }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const confirmSuccess = useSuccessFeedback();
-  const { sourceId, storeId, amountPaise, businessDate = today, note = "" } = document;
+  const { sourceId, amountPaise, businessDate = today, note = "" } = document;
   const isCorrection = Boolean(sourceId);
   const saveDocument = useSaveDocument({ sourceType, sourceId });
-  const { data: drawer } = useDrawer(storeId);
+  const activeStoreId = useSession((session) => session.storeId);
+  const [storeId, setStoreId] = useState(document.storeId ?? activeStoreId);
+  const storeHeaderProps = useStoreHeader(storeId, isCorrection ? null : setStoreId);
 
   const amount = isCorrection ? formatPaiseForInput(amountPaise) : "";
   const form = useForm({
@@ -51,7 +76,7 @@ const LoadedForm = ({ sourceType, document, buildFieldValues, fieldsComponent: F
   return (
     <Screen
       title={t(`accounts.${sourceType}.${isCorrection ? "correct" : "add"}`)}
-      subtitle={drawer?.storeName}
+      {...storeHeaderProps}
       leading="close"
       footer={
         <>

@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { useAccountName, useJournalAccounts } from "../../hooks/accounts";
 import { createPeriod, CUSTOM_PERIOD_NAME } from "../../hooks/period";
 import { useToday } from "../../hooks/services";
-import { formatPaise } from "../../utils/money";
 import { PERIOD_NAMES } from "../../utils/periods";
 import StoreFilterChip from "../reports/StoreFilterChip";
 import { AmountRow, Card, ChipRow, PeriodChip, Screen, SelectChip } from "../shared";
+import { formatBalance } from "./formatBalance";
 import JournalList from "./JournalList";
 
 /** Returns the named period that has these dates, or a custom one. */
@@ -19,24 +19,17 @@ const findPeriod = ({ fromDate = null, toDate = null }, today) =>
 const AccountMovement = ({ account }) => {
   const { t } = useTranslation();
 
-  const formatBalance = (balancePaise) => {
-    if (balancePaise === 0) return formatPaise(0);
-    const key =
-      balancePaise > 0 ? "accounts.journal.debitBalance" : "accounts.journal.creditBalance";
-    return t(key, { amountPaise: Math.abs(balancePaise) });
-  };
-
   return (
     <Card isCompact>
       <AmountRow
         label={t("accounts.journal.opening")}
-        value={formatBalance(account.openingPaise)}
+        value={formatBalance(t, account.openingPaise)}
       />
       <AmountRow label={t("accounts.journal.debits")} amountPaise={account.debitPaise} />
       <AmountRow label={t("accounts.journal.credits")} amountPaise={account.creditPaise} />
       <AmountRow
         label={t("accounts.journal.closing")}
-        value={formatBalance(account.closingPaise)}
+        value={formatBalance(t, account.closingPaise)}
         emphasis="highlight"
         tone="primary"
       />

@@ -1,8 +1,9 @@
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { useBusiness } from "../../hooks/business";
 import { findChosenAccount, TRANSFER_ACCOUNTS } from "../../services/transfers/saveTransfer";
-import { FormChoiceChips } from "../shared";
+import { Banner, FormChoiceChips } from "../shared";
 import CashDocumentForm from "./CashDocumentForm";
 import MoneyAccountField from "./MoneyAccountField";
 
@@ -14,6 +15,7 @@ const buildFieldValues = (transfer) => ({
 const TransferFields = ({ control }) => {
   const { t } = useTranslation();
   const kind = useWatch({ control, name: "kind" });
+  const isComposition = useBusiness().data?.isComposition;
   const { from, to } = TRANSFER_ACCOUNTS[kind];
   const options = Object.keys(TRANSFER_ACCOUNTS).map((value) => ({
     value,
@@ -29,6 +31,9 @@ const TransferFields = ({ control }) => {
         hint={t(`accounts.transfer.hints.${kind}`)}
         options={options}
       />
+      {kind === "gst_payment" && isComposition && (
+        <Banner tone="warning" message={t("accounts.compositionTax")} />
+      )}
       {!(from && to) && (
         <MoneyAccountField
           control={control}

@@ -9,12 +9,16 @@ import { Icon, Row, Text, Touchable } from "../shared";
 
 const CHEVRON_SIZE = 18;
 
-/** A line of a statement. One with an `accountId` opens the account's entries within `filter`. */
-const AccountRow = ({ row, filter, label, value, isStrong, children }) => {
+/**
+ * A line of a statement. Within `filter`, it opens the report `reportName`, or else the entries of
+ * `row.accountId`.
+ */
+const AccountRow = ({ row, filter, reportName, label, value, isStrong, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const getAccountName = useAccountName();
   const { accountId, computedName } = row;
+  const isLink = Boolean(reportName || accountId);
   const variant = isStrong ? "smallStrong" : "small";
 
   const content = (
@@ -27,19 +31,21 @@ const AccountRow = ({ row, filter, label, value, isStrong, children }) => {
           {value ?? formatPaise(row.amountPaise)}
         </Text>
         <View style={styles.chevron}>
-          {Boolean(accountId) && <Icon name="chevron-right" size={CHEVRON_SIZE} tone="muted" />}
+          {isLink && <Icon name="chevron-right" size={CHEVRON_SIZE} tone="muted" />}
         </View>
       </Row>
       {children}
     </>
   );
-  if (!accountId) return <View style={styles.row}>{content}</View>;
+  if (!isLink) return <View style={styles.row}>{content}</View>;
 
   const { fromDate, toDate, storeId } = filter;
-  const openJournal = () =>
-    navigation.navigate("Journal", { accountId, fromDate, toDate, storeId });
+  const openDetails = () =>
+    reportName
+      ? navigation.push("Report", { ...filter, reportName })
+      : navigation.navigate("Journal", { accountId, fromDate, toDate, storeId });
   return (
-    <Touchable onPress={openJournal} style={styles.row}>
+    <Touchable onPress={openDetails} style={styles.row}>
       {content}
     </Touchable>
   );

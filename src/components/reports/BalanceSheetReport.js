@@ -1,19 +1,14 @@
 import { useTranslation } from "react-i18next";
 
+import { CUSTOM_PERIOD_NAME } from "../../hooks/period";
 import { useBalanceSheet } from "../../hooks/reports";
-import { ACCOUNT_IDS } from "../../services/ledger/accounts";
 import { getFinancialYearStart } from "../../utils/dates";
-import { ListCard, QueryState, SectionTitle, Text } from "../shared";
+import { ListCard, QueryState, SectionTitle } from "../shared";
+import AccountHint from "./AccountHint";
 import AccountRow from "./AccountRow";
 import TotalCard from "./TotalCard";
 
 const SECTION_NAMES = ["assets", "liabilities", "equity"];
-
-const ACCOUNT_HINT_KEYS = {
-  [ACCOUNT_IDS.receivables]: "reports.balanceSheet.accountHints.receivables",
-  [ACCOUNT_IDS.ownerCapital]: "reports.balanceSheet.accountHints.ownerCapital",
-  [ACCOUNT_IDS.drawings]: "reports.balanceSheet.accountHints.drawings",
-};
 
 const Section = ({ name, section, filter }) => {
   const { t } = useTranslation();
@@ -23,12 +18,13 @@ const Section = ({ name, section, filter }) => {
       <SectionTitle title={t(`reports.balanceSheet.${name}`)} />
       <ListCard>
         {section.rows.map((row) => (
-          <AccountRow key={row.accountId ?? row.computedName} row={row} filter={filter}>
-            {row.accountId in ACCOUNT_HINT_KEYS && (
-              <Text variant="caption" tone="secondary">
-                {t(ACCOUNT_HINT_KEYS[row.accountId])}
-              </Text>
-            )}
+          <AccountRow
+            key={row.accountId ?? row.computedName}
+            row={row}
+            filter={filter}
+            reportName={row.computedName === "currentProfit" && "profitAndLoss"}
+          >
+            <AccountHint accountId={row.accountId} />
           </AccountRow>
         ))}
         <AccountRow
@@ -44,7 +40,11 @@ const Section = ({ name, section, filter }) => {
 const BalanceSheetReport = ({ filter }) => {
   const { t } = useTranslation();
   const query = useBalanceSheet(filter);
-  const yearFilter = { ...filter, fromDate: getFinancialYearStart(filter.toDate) };
+  const yearFilter = {
+    ...filter,
+    periodName: CUSTOM_PERIOD_NAME,
+    fromDate: getFinancialYearStart(filter.toDate),
+  };
 
   return (
     <QueryState query={query}>

@@ -20,11 +20,12 @@ const TONES_BY_FIELD = {
 const DuesTotals = ({ totals, customerCount }) => {
   const { t } = useTranslation();
   const fields = AGE_BUCKETS.map((bucket) => bucket.field);
-  if (totals.overpaidPaise !== 0) fields.push("overpaidPaise");
+  const hasRefunds = totals.overpaidPaise !== 0;
+  if (hasRefunds) fields.push("overpaidPaise");
 
   return (
     <TotalCard
-      label={t("reports.customerDues.total")}
+      label={t(hasRefunds ? "reports.customerDues.netTotal" : "reports.customerDues.total")}
       amountPaise={totals.balancePaise}
       tone="coral"
       caption={t("reports.customerDues.customerCount", { count: customerCount })}

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useProfitAndLoss } from "../../hooks/reports";
 import { ACCOUNT_IDS } from "../../services/ledger/accounts";
 import { Banner, ListCard, QueryState, SectionTitle, Text } from "../shared";
+import AccountHint from "./AccountHint";
 import AccountRow from "./AccountRow";
 import TotalCard from "./TotalCard";
 
@@ -35,7 +36,9 @@ const ProfitAndLossReport = ({ filter }) => {
           ) : (
             <ListCard>
               {expenses.map((expense) => (
-                <AccountRow key={expense.accountId} row={expense} filter={filter} />
+                <AccountRow key={expense.accountId} row={expense} filter={filter}>
+                  <AccountHint accountId={expense.accountId} />
+                </AccountRow>
               ))}
               <AccountRow
                 row={{ amountPaise: expensesPaise }}

@@ -1,5 +1,6 @@
 import { useTranslation } from "react-i18next";
 
+import { useBusiness } from "../../hooks/business";
 import { useTaxReport } from "../../hooks/reports";
 import { ACCOUNT_IDS } from "../../services/ledger/accounts";
 import { formatPercent } from "../../utils/decimal";
@@ -11,6 +12,7 @@ import TotalCard from "./TotalCard";
 
 const PayableSection = ({ report, filter }) => {
   const { t } = useTranslation();
+  const isComposition = useBusiness().data?.isComposition;
   const { openingPaise, paidPaise, closingPaise } = report.payable;
 
   return (
@@ -21,6 +23,8 @@ const PayableSection = ({ report, filter }) => {
         <AccountRow
           label={t("reports.tax.charged")}
           row={{ amountPaise: report.totals.taxPaise }}
+          filter={filter}
+          reportName="sales"
         />
         <AccountRow label={t("reports.tax.paid")} row={{ amountPaise: -paidPaise }} />
         <AccountRow
@@ -31,7 +35,7 @@ const PayableSection = ({ report, filter }) => {
         />
       </ListCard>
       <Text variant="caption" tone="secondary">
-        {t("reports.tax.payableHint")}
+        {t(isComposition ? "accounts.compositionTax" : "reports.tax.payableHint")}
       </Text>
     </>
   );

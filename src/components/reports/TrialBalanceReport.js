@@ -4,14 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { useTrialBalance } from "../../hooks/reports";
 import { spacing } from "../../styles/theme";
 import { formatPaiseWithoutSymbol } from "../../utils/money";
+import { formatBalance, getBalanceSide } from "../accounts/formatBalance";
 import { Banner, Card, EmptyState, ListCard, QueryState, Row, SectionTitle, Text } from "../shared";
 import AccountRow from "./AccountRow";
 import FigureColumns from "./FigureColumns";
-
-const getSide = (balancePaise) => {
-  if (balancePaise === 0) return "zero";
-  return balancePaise > 0 ? "debit" : "credit";
-};
 
 const TotalsRow = ({ label, cells, ...textProps }) => (
   <Row gap={spacing.xs}>
@@ -55,12 +51,9 @@ const TotalsCard = ({ totals }) => {
 const BalanceRow = ({ row, filter }) => {
   const { t } = useTranslation();
   const { openingPaise, debitPaise, creditPaise, closingPaise } = row;
-  const closingText = t(`reports.trialBalance.closing.${getSide(closingPaise)}`, {
-    amountPaise: Math.abs(closingPaise),
-  });
   const figures = [
     {
-      label: t(`reports.trialBalance.opening.${getSide(openingPaise)}`),
+      label: t(`reports.trialBalance.opening.${getBalanceSide(openingPaise)}`),
       amountPaise: Math.abs(openingPaise),
     },
     { label: t("reports.trialBalance.debit"), amountPaise: debitPaise },
@@ -68,7 +61,7 @@ const BalanceRow = ({ row, filter }) => {
   ];
 
   return (
-    <AccountRow row={row} filter={filter} value={closingText} isStrong>
+    <AccountRow row={row} filter={filter} value={formatBalance(t, closingPaise)} isStrong>
       <FigureColumns figures={figures} />
     </AccountRow>
   );

@@ -27,12 +27,12 @@ const FormScreen = ({ title, form, onSave, saveLabel, fieldNames, removal, child
     confirmSuccess(t("common.saved"));
     closeScreen();
   };
-  const submit = useFormSubmit(form, saveValues, fieldNames);
+  const submitForm = useFormSubmit(form, saveValues, fieldNames);
 
   const footer = (
     <>
       <FormErrorBanner control={form.control} />
-      <Button label={saveLabel ?? t("common.save")} icon="check" onPress={submit} />
+      <Button label={saveLabel ?? t("common.save")} icon="check" onPress={submitForm} />
     </>
   );
 

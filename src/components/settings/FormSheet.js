@@ -13,12 +13,12 @@ const FormSheet = ({ form, onSave, saveLabel, fieldNames, onClose, ...sheetProps
     await onSave(values);
     onClose();
   };
-  const submit = useFormSubmit(form, saveValues, fieldNames);
+  const submitForm = useFormSubmit(form, saveValues, fieldNames);
 
   const footer = (
     <>
       <FormErrorBanner control={form.control} />
-      <Button label={saveLabel ?? t("common.save")} icon="check" onPress={submit} />
+      <Button label={saveLabel ?? t("common.save")} icon="check" onPress={submitForm} />
     </>
   );
 

@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { updateBusiness } from "../../../src/services/business/updateBusiness";
 import { countDrawer } from "../../../src/services/drawer/countDrawer";
 import { voidPayment } from "../../../src/services/payments/amendPayments";
 import { DAY_MS } from "../../../src/utils/dates";
@@ -11,7 +12,7 @@ import {
   selectRows,
 } from "../../support/builders";
 import { addExpense, closeDrawer, grantDrawer, REASON } from "../../support/cashBuilders";
-import { createTestBusiness } from "../../support/createTestBusiness";
+import { createTestBusiness, SELLER_GSTIN } from "../../support/createTestBusiness";
 import { renderApp } from "../../support/renderApp";
 
 let business;
@@ -61,6 +62,21 @@ describe("expenses and transfers", () => {
 
     expect(await screen.findByText(/The drawer is below zero/)).toBeOnTheScreen();
     expect(await selectRows(business, "SELECT store_id FROM expenses")).toEqual([{ storeId }]);
+  });
+
+  it("should record an expense in the store chosen on its form", async () => {
+    const { storeId } = await addSecondStore(business);
+    await submitRent(await openScreen(["Accounts", "Add expense", "MG Road", "Indiranagar"]));
+    await screen.findByText("Expense saved");
+
+    expect(await selectRows(business, "SELECT store_id FROM expenses")).toEqual([{ storeId }]);
+  });
+
+  it("should tell a composition business that its GST is an expense", async () => {
+    await updateBusiness(business.owner, { gstin: SELLER_GSTIN, isComposition: true });
+    await openScreen(["Accounts", /^Transfer$/, "GST paid"]);
+
+    expect(await screen.findByText(/GST on turnover is your own cost/)).toBeOnTheScreen();
   });
 
   it("should let counter staff with the drawer permission record petty cash from Home", async () => {

@@ -67,6 +67,13 @@ describe("a report's figures", () => {
     await expectText(/98765 ?00003/);
   });
 
+  it("should open the Profit & Loss behind the year's profit on the balance sheet", async () => {
+    await openReports("Balance sheet", "Profit since 1 April");
+
+    await expectText("Total expenses");
+    await expectText("₹1,096.10");
+  });
+
   it("should follow the date of the balance sheet", async () => {
     const app = await openReports("Balance sheet");
     await expectText("₹10,296.10");
