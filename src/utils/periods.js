@@ -1,25 +1,26 @@
-import {
-  addDays,
-  addMonths,
-  getFinancialYearStart,
-  getMonthEnd,
-  getMonthStart,
-  getWeekdayIndex,
-} from "./dates";
+import { addDays, addMonths, getFinancialYearStart, getMonthStart, getWeekdayIndex } from "./dates";
 
 const getQuarterStart = (date) =>
   addMonths(getMonthStart(date), -((Number(date.slice(5, 7)) - 1) % 3));
 
 const getMonday = (date) => addDays(date, -((getWeekdayIndex(date) + 6) % 7));
 
+/** Returns the bounds of the whole period before the one that holds `today`. */
+const getPreviousBounds = (getStart, today) => {
+  const toDate = addDays(getStart(today), -1);
+  return [getStart(toDate), toDate];
+};
+
 const PERIOD_BOUNDS = {
   today: (today) => [today, today],
   yesterday: (today) => [addDays(today, -1), addDays(today, -1)],
   week: (today) => [getMonday(today), today],
   month: (today) => [getMonthStart(today), today],
-  lastMonth: (today) => [getMonthStart(addMonths(today, -1)), getMonthEnd(addMonths(today, -1))],
+  lastMonth: (today) => getPreviousBounds(getMonthStart, today),
   quarter: (today) => [getQuarterStart(today), today],
+  lastQuarter: (today) => getPreviousBounds(getQuarterStart, today),
   financialYear: (today) => [getFinancialYearStart(today), today],
+  lastFinancialYear: (today) => getPreviousBounds(getFinancialYearStart, today),
   allTime: () => [null, null],
 };
 

@@ -8,7 +8,16 @@ import { PERMISSIONS } from "../../services/permissions";
 import { PAYMENT_METHOD_ICONS } from "../../styles/theme";
 import { formatPaise, formatPaiseCompact } from "../../utils/money";
 import PrintDaySummaryButton from "../printing/PrintDaySummaryButton";
-import { AmountRow, Button, ButtonRow, Card, QueryState, Screen, SectionTitle } from "../shared";
+import {
+  AmountRow,
+  Banner,
+  Button,
+  ButtonRow,
+  Card,
+  QueryState,
+  Screen,
+  SectionTitle,
+} from "../shared";
 import CountComparison from "./CountComparison";
 import { DayStepper } from "./DateSteppers";
 import FigureRow from "./FigureRow";
@@ -80,6 +89,8 @@ const DaySummary = ({ summary }) => {
   }));
   const cashRows = [
     { label: t("accounts.daySummary.openingCash"), amountPaise: summary.openingCashPaise },
+    { label: t("accounts.register.cashIn"), amountPaise: summary.cashInPaise },
+    { label: t("accounts.register.cashOut"), amountPaise: summary.cashOutPaise },
     { label: t("accounts.register.closingCash"), amountPaise: summary.closingCashPaise },
   ];
 
@@ -98,6 +109,9 @@ const DaySummary = ({ summary }) => {
             })}
           />
           <CountComparison count={closingCount} />
+          {closingCount.note !== "" && (
+            <Banner tone="neutral" icon="note-text-outline" message={closingCount.note} />
+          )}
         </>
       )}
       <AmountSection

@@ -122,7 +122,11 @@ const DocumentSheet = ({ document, onClose }) => {
             name: document.changedByName,
             time: formatDateTime(document.changedAt),
           })}
-          message={document.changeReason}
+          message={
+            sourceType === "drawer_count"
+              ? t("accounts.documents.countReplaced")
+              : document.changeReason
+          }
         />
       )}
       <DocumentFacts document={document} />

@@ -7,6 +7,17 @@ import { Button, EmptyState, ErrorBanner, ProgressBar, Screen, useToast } from "
 import ImportGuide from "./ImportGuide";
 import ImportPreview from "./ImportPreview";
 
+const ProgressScreen = ({ title, message, progress }) => {
+  const { t } = useTranslation();
+
+  return (
+    <Screen title={t("settings.customerImport.title")}>
+      <EmptyState icon="account-multiple-plus-outline" title={title} message={message} />
+      <ProgressBar progress={progress} label={title} />
+    </Screen>
+  );
+};
+
 const CustomerImportScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const openTab = useOpenTab();
@@ -26,14 +37,20 @@ const CustomerImportScreen = ({ navigation }) => {
 
   if (importing.isPending) {
     return (
-      <Screen title={title}>
-        <EmptyState
-          icon="account-multiple-plus-outline"
-          title={t("customerImport.importing")}
-          message={t("customerImport.importingHint")}
-        />
-        <ProgressBar progress={importing.progress} label={t("customerImport.importing")} />
-      </Screen>
+      <ProgressScreen
+        title={t("customerImport.importing")}
+        message={t("customerImport.importingHint")}
+        progress={importing.progress}
+      />
+    );
+  }
+  if (filePicking.isPending && filePicking.progress > 0) {
+    return (
+      <ProgressScreen
+        title={t("customerImport.reading")}
+        message={t("customerImport.readingHint")}
+        progress={filePicking.progress}
+      />
     );
   }
 
@@ -74,9 +91,6 @@ const CustomerImportScreen = ({ navigation }) => {
   const footer = (
     <>
       <ErrorBanner error={filePicking.error} />
-      {filePicking.isPending && filePicking.progress > 0 && (
-        <ProgressBar progress={filePicking.progress} label={t("customerImport.reading")} />
-      )}
       <Button
         icon="file-delimited-outline"
         label={t("customerImport.chooseFile")}

@@ -6,6 +6,7 @@ import { getFinancialYearStart } from "../../utils/dates";
 import { ListCard, QueryState, SectionTitle } from "../shared";
 import AccountHint from "./AccountHint";
 import AccountRow from "./AccountRow";
+import SharedAccountsNote from "./SharedAccountsNote";
 import TotalCard from "./TotalCard";
 
 const SECTION_NAMES = ["assets", "liabilities", "equity"];
@@ -55,6 +56,7 @@ const BalanceSheetReport = ({ filter }) => {
             amountPaise={report.equity.totalPaise}
             caption={t("reports.balanceSheet.explanation")}
           />
+          <SharedAccountsNote storeId={filter.storeId} />
           {SECTION_NAMES.map((name) => (
             <Section key={name} name={name} section={report[name]} filter={yearFilter} />
           ))}

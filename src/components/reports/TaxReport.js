@@ -7,6 +7,7 @@ import { formatPercent } from "../../utils/decimal";
 import { AmountRow, ListCard, QueryState, SectionTitle, Text } from "../shared";
 import AccountRow from "./AccountRow";
 import Gstr1Section from "./Gstr1Section";
+import SharedAccountsNote from "./SharedAccountsNote";
 import TaxTable, { listTaxParts } from "./TaxTable";
 import TotalCard from "./TotalCard";
 
@@ -18,6 +19,7 @@ const PayableSection = ({ report, filter }) => {
   return (
     <>
       <SectionTitle title={t("reports.tax.payable")} />
+      <SharedAccountsNote storeId={filter.storeId} />
       <ListCard>
         <AccountRow label={t("reports.tax.opening")} row={{ amountPaise: openingPaise }} />
         <AccountRow

@@ -63,7 +63,7 @@ const summarizeExpenses = (expenses) => ({
 const findClosingCount = (reader, day) =>
   reader.get(
     `SELECT expected_paise, counted_paise, counted_paise - expected_paise difference_paise,
-            counted_at,
+            counted_at, note,
             (SELECT name FROM document_revisions CROSS JOIN staff ON staff.id = staff_id
              WHERE source_id = drawer_count.source_id AND created_at = counted_at) staff_name
      FROM current_drawer_counts drawer_count
@@ -86,7 +86,8 @@ export const getDaySummary = (context, input = {}) =>
     requireStoreAccess(reader, day.storeId);
     if (businessDate !== reader.today && !canSeeAccounts) throw new RuleError("PERMISSION_DENIED");
 
-    const { rows, openingCashPaise, closingCashPaise } = await readRegister(reader, day);
+    const { rows, openingCashPaise, cashInPaise, cashOutPaise, closingCashPaise } =
+      await readRegister(reader, day);
     const selectRows = (sourceType) =>
       rows.filter((row) => row.sourceType === sourceType && row.status === "current");
     const expenses = selectRows("expense").filter((row) => canSeeAccounts || row.method === "cash");
@@ -96,6 +97,8 @@ export const getDaySummary = (context, input = {}) =>
       ...summarizeTakings(selectRows("payment")),
       ...summarizeExpenses(expenses),
       openingCashPaise,
+      cashInPaise,
+      cashOutPaise,
       closingCashPaise,
       closingCount: await findClosingCount(reader, day),
     };

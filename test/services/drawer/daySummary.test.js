@@ -1,3 +1,4 @@
+import { countDrawer } from "../../../src/services/drawer/countDrawer";
 import { getDaySummary } from "../../../src/services/drawer/daySummary";
 import { cancelOrder } from "../../../src/services/orders/amendOrder";
 import {
@@ -97,6 +98,13 @@ describe("getDaySummary", () => {
         staffName: "Pooja",
       },
     });
+  });
+
+  it("should give the note of a count that has no difference", async () => {
+    const { owner } = await createTestBusiness();
+    await countDrawer(owner, { kind: "close", countedPaise: 0, note: "One torn note" });
+
+    expect((await getDaySummary(owner)).closingCount.note).toBe("One torn note");
   });
 
   it("should still name the person who counted after someone else explains the difference", async () => {

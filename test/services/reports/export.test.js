@@ -59,6 +59,7 @@ describe("the exports of a worked month", () => {
       "2027-04-07,CN-MG-1,KL-MG-2,2027-03-28,Hotel Lakeview,29BBBBB1111B1ZJ,29-Karnataka,18,2000,180,180,0,2360",
     ],
     ["tax", "Invoice,KL-MG-4,KL-MG-9,6"],
+    ["tax", "Less: paid to the government,630"],
     ["profitAndLoss", "Net profit,,1096.1"],
     ["trialBalance", "2100,Tax payable,,630,2070,2067.39,,627.39"],
     ["balanceSheet", "Total,,10923.49"],

@@ -30,6 +30,10 @@ const TaxForm = ({ business }) => {
 
   const saveTax = ({ taxRate, ...values }) =>
     updateBusiness({ ...values, taxRateBasisPoints: parsePercent(taxRate).value });
+  const openStoreForm = () => {
+    form.clearErrors("gstin");
+    navigation.navigate("StoreForm", { store: storeWithoutAddress });
+  };
 
   return (
     <FormScreen title={t("settings.tax.title")} form={form} onSave={saveTax}>
@@ -48,7 +52,7 @@ const TaxForm = ({ business }) => {
         <Banner
           tone="warning"
           message={t("settings.tax.addAddress", { storeName: storeWithoutAddress.name })}
-          onPress={() => navigation.navigate("StoreForm", { store: storeWithoutAddress })}
+          onPress={openStoreForm}
         />
       )}
       <Banner

@@ -90,6 +90,18 @@ const buildNumberTable = (numberRanges) => ({
   note: "A cancelled order keeps its invoice number and is reversed by a credit note.",
 });
 
+const buildPayableTable = ({ openingPaise, paidPaise, closingPaise }, chargedPaise) => ({
+  title: "Tax payable",
+  columns: [column.text("name", "Particulars"), column.amount("amountPaise", "Amount")],
+  rows: [
+    { name: "Opening balance", amountPaise: openingPaise },
+    { name: "Add: tax charged", amountPaise: chargedPaise },
+    { name: "Less: paid to the government", amountPaise: paidPaise },
+    { name: "Closing balance", amountPaise: closingPaise, emphasis: "total" },
+  ],
+  note: "Input tax credit is not included.",
+});
+
 export const buildTaxLayout = async (context, input) => {
   const { rates, totals, payable, gstr1, stateTaxName } = await getTaxReport(context, input);
   const taxColumns = createTaxColumns(stateTaxName);
@@ -111,7 +123,10 @@ export const buildTaxLayout = async (context, input) => {
     buildB2bTable(context, input, { title, isCreditNote, taxColumns });
 
   const rateRows = rates.map((row) => ({ ...row, label: INVOICE_KIND_LABELS[row.invoiceKind] }));
-  const tables = [buildSummaryTable("Tax by rate", column.text("label", "Documents"), rateRows)];
+  const tables = [
+    buildSummaryTable("Tax by rate", column.text("label", "Documents"), rateRows),
+    buildPayableTable(payable, totals.taxPaise),
+  ];
   if (gstr1) {
     tables.push(
       buildStateTable("Sales to customers with a GSTIN (B2B), net", gstr1.b2bSales),
