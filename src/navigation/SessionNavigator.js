@@ -1,8 +1,8 @@
 import { StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
 
 import ServicePrompt from "../components/app/ServicePrompt";
 import LockScreen from "../components/auth/LockScreen";
+import { SheetHost } from "../components/shared";
 import { useSession } from "../context/SessionContext";
 import { useAccessUpdates, useSessionTimer } from "../hooks/session";
 import MainNavigator from "./MainNavigator";
@@ -27,17 +27,17 @@ const SessionNavigator = ({ business, staffMembers }) => {
           collapsable={false}
           style={[styles.layer, isLocked && styles.hidden]}
         >
-          <Portal.Host>
+          <SheetHost>
             <MainNavigator />
             <ServicePrompt staffMembers={staffMembers} />
-          </Portal.Host>
+          </SheetHost>
         </View>
       )}
       {isLocked && (
         <View aria-modal testID="lock-screen" style={StyleSheet.absoluteFill}>
-          <Portal.Host>
+          <SheetHost>
             <LockScreen businessName={business.name} staffMembers={staffMembers} />
-          </Portal.Host>
+          </SheetHost>
         </View>
       )}
     </View>

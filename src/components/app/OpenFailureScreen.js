@@ -1,11 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Portal } from "react-native-paper";
 
 import { useRecoveryRuntime } from "../../hooks/businessData";
 import { useBackButton } from "../../hooks/navigation";
 import JoinBusinessScreen from "../backup/JoinBusinessScreen";
-import { Button } from "../shared";
+import { Button, SheetHost } from "../shared";
 import SyncProvider from "../sync/SyncProvider";
 import FailureScreen from "./FailureScreen";
 import RuntimeProvider from "./RuntimeProvider";
@@ -17,9 +16,9 @@ const RecoveryScreen = ({ runtime, reopen, onBack }) => {
   return (
     <RuntimeProvider runtime={runtime} reopen={reopen}>
       <SyncProvider>
-        <Portal.Host>
+        <SheetHost>
           <JoinBusinessScreen warning={t("backup.join.recoveryWarning")} onBack={onBack} />
-        </Portal.Host>
+        </SheetHost>
       </SyncProvider>
     </RuntimeProvider>
   );

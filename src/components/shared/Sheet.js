@@ -11,6 +11,7 @@ import { useBackButton } from "../../hooks/navigation";
 import { colors, radii, spacing } from "../../styles/theme";
 import IconButton from "./IconButton";
 import Row from "./Row";
+import { useSheetLayer } from "./SheetHost";
 import Text from "./Text";
 
 const OPEN_ANIMATION = {
@@ -54,6 +55,7 @@ const SheetModal = ({
   const insets = useSafeAreaInsets();
   const keyboardOverlap = useKeyboardOverlap();
   const openingStyles = useOpeningStyles();
+  const layerProps = useSheetLayer();
   const requestClose = () => (hasChanges ? confirmDiscard(onClose) : onClose());
   useBackButton(requestClose);
 
@@ -71,6 +73,7 @@ const SheetModal = ({
         <Animated.View
           role="dialog"
           aria-modal
+          {...layerProps}
           onAccessibilityEscape={requestClose}
           style={[
             styles.sheet,

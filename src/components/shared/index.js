@@ -44,6 +44,7 @@ export { default as SectionTitle } from "./SectionTitle";
 export { default as SelectChip } from "./SelectChip";
 export { default as SelectField } from "./SelectField";
 export { default as Sheet } from "./Sheet";
+export { default as SheetHost } from "./SheetHost";
 export { default as StageBadge } from "./StageBadge";
 export { default as Stepper } from "./Stepper";
 export { default as SwitchRow } from "./SwitchRow";
