@@ -26,9 +26,6 @@ export const createDriveAuth = (googleSignIn) => {
     /** Whether this build has an OAuth client id for the platform. */
     isConfigured: googleSignIn.isConfigured,
 
-    /** Whether credentials are stored. Sends no request, so the grant may have been revoked. */
-    isConnected: async () => googleSignIn.isConfigured && googleSignIn.isSignedIn(),
-
     /**
      * Disconnects the current account, then shows Google's account chooser.
      * @returns {Promise<boolean>} False when the user cancels.

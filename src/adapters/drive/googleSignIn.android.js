@@ -31,8 +31,6 @@ export const createGoogleSignIn = ({ androidClientId }) => {
   return {
     isConfigured: Boolean(androidClientId),
 
-    isSignedIn: async () => GoogleSignin.hasPreviousSignIn(),
-
     async signIn() {
       await GoogleSignin.hasPlayServices().catch(throwDriveError);
       const { type, data } = await GoogleSignin.signIn().catch(throwDriveError);

@@ -38,8 +38,6 @@ export const createGoogleSignIn = ({ iosClientId: clientId }) => {
   return {
     isConfigured: Boolean(clientId),
 
-    isSignedIn: async () => (await SecureStore.getItemAsync(REFRESH_TOKEN_KEY)) !== null,
-
     async signIn() {
       const request = new AuthRequest({
         clientId,

@@ -78,7 +78,6 @@ describe("driveAuth on iOS", () => {
   it("should keep the refresh token in the secure store", async () => {
     expect(await driveAuth.connect()).toBe(true);
     expect(await SecureStore.getItemAsync("drive.refreshToken")).toBe("refresh-1");
-    expect(await driveAuth.isConnected()).toBe(true);
   });
 
   it("should return false when the user closes the browser", async () => {
@@ -99,7 +98,7 @@ describe("driveAuth on iOS", () => {
   it("should stay disconnected when the scope is not granted", async () => {
     httpAdapter.mockResolvedValue({ status: 200, data: { ...TOKENS, scope: "openid" } });
     await expect(driveAuth.connect()).rejects.toThrow("DRIVE_SCOPE_DENIED");
-    expect(await driveAuth.isConnected()).toBe(false);
+    expect(await SecureStore.getItemAsync("drive.refreshToken")).toBeNull();
   });
 
   describe("when connected", () => {

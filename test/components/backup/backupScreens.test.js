@@ -206,7 +206,7 @@ describe("connecting a Drive that holds another business", () => {
   it("should sign out of Google when the question is dismissed", async () => {
     await app.tap("Dismiss");
 
-    await waitFor(async () => expect(await app.adapters.driveAuth.isConnected()).toBe(false));
+    await waitFor(() => expect(app.adapters.driveAuth.hasGrant()).toBe(false));
   });
 });
 

@@ -8,7 +8,6 @@ export const createFakeDriveAuth = ({ network }) => {
 
   return {
     isConfigured: true,
-    isConnected: async () => grant !== null,
     async connect() {
       grant = null;
       const { isOnline } = await network.getState();
@@ -28,6 +27,7 @@ export const createFakeDriveAuth = ({ network }) => {
       return grant.email;
     },
 
+    hasGrant: () => grant !== null,
     /** Sets the outcome of later `connect` calls: `{ email }`, `{ isCancelled }` or `{ errorCode }`. */
     setSignInResult(result) {
       signInResult = result;

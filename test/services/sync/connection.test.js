@@ -39,7 +39,7 @@ describe("the Drive connection", () => {
   it("should delete the credentials on disconnecting", async () => {
     await disconnectDrive(first.owner);
 
-    expect(await first.owner.driveAuth.isConnected()).toBe(false);
+    expect(first.owner.driveAuth.hasGrant()).toBe(false);
   });
 
   it("should not send the history again after reconnecting the same account", async () => {
