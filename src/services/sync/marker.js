@@ -30,7 +30,11 @@ export const ensureMarker = async (session) => {
       await drive.update(markerFileId, content, { signal });
       return;
     }
-    await database.write(forgetMarker);
+    await database.write(async (transaction) => {
+      await forgetMarker(transaction);
+      // The backups may be gone too, so the weekly one becomes due.
+      await updateSyncState(transaction, { lastBackupAt: null });
+    });
   }
 
   const name = buildFileName("marker", business.id, createId(session));

@@ -95,6 +95,14 @@ describe("runDueBackup", () => {
     expect(await listBackupDates()).toEqual(["2027-01-14", "2027-01-07"]);
   });
 
+  it("should back up again in the same week after Drive is emptied", async () => {
+    await runDueBackup(phone.owner);
+    phone.backend.clearFiles();
+    await runSync(phone.owner);
+
+    expect(await runDueBackup(phone.owner)).toBe(true);
+  });
+
   it("should use mobile data only for a requested backup", async () => {
     phone.owner.network.setState({ isWifi: false });
     expect(await runDueBackup(phone.owner)).toBe(false);
