@@ -11,6 +11,7 @@ import DeviceSection from "./DeviceSection";
 import DisconnectButton from "./DisconnectButton";
 import DriveBackupSection from "./DriveBackupSection";
 import FileBackupSection from "./FileBackupSection";
+import OtherAccountSheet from "./OtherAccountSheet";
 import OtherBusinessSheets from "./OtherBusinessSheets";
 import RestoreSheets from "./RestoreSheets";
 import SyncStatusCard from "./SyncStatusCard";
@@ -25,7 +26,7 @@ const BackupSyncContent = ({ overview, status }) => {
   const { isConfigured, isConnected } = overview;
 
   // A restore and a join show their progress in a sheet.
-  const hasOpenSheet = preview.isPending || restore.isPending || connection.undecidedAccount;
+  const hasOpenSheet = preview.isPending || restore.isPending || connection.question;
   const progress = hasOpenSheet ? null : overview.progress;
 
   const syncNow = async () => {
@@ -77,10 +78,17 @@ const BackupSyncContent = ({ overview, status }) => {
       )}
 
       <RestoreSheets preview={preview} restore={restore} />
-      {connection.undecidedAccount && (
+      {connection.question === "otherAccount" && (
+        <OtherAccountSheet
+          accountEmail={connection.account.accountEmail}
+          onAccept={connection.acceptAccount}
+          onClose={connection.signOut}
+        />
+      )}
+      {connection.question === "otherBusiness" && (
         <OtherBusinessSheets
-          account={connection.undecidedAccount}
-          onKeepApart={connection.keepApart}
+          account={connection.account}
+          onKeepApart={connection.acceptAccount}
           onClose={connection.signOut}
         />
       )}

@@ -1,11 +1,12 @@
 import { useDisconnectDrive, useEnableSync, useSignInToDrive } from "../../hooks/sync";
 
-const hasOtherBusiness = (account) => account.businesses.some(({ isCurrent }) => !isCurrent);
+/** Returns what the owner must decide before `account` is used, or null. */
+const getQuestion = (account) => {
+  if (account.businesses.some(({ isCurrent }) => !isCurrent)) return "otherBusiness";
+  return account.isBusinessMissing ? "otherAccount" : null;
+};
 
-/**
- * Signs in and starts syncing. An account that holds another business becomes `undecidedAccount`
- * instead, and nothing is uploaded to it before `keepApart`.
- */
+/** Signs in and starts syncing. While there is a `question`, only `acceptAccount` starts it. */
 export const useConnectFlow = () => {
   const enableSync = useEnableSync();
   const disconnect = useDisconnectDrive();
@@ -13,15 +14,16 @@ export const useConnectFlow = () => {
   const account = signIn.data;
 
   const handleSignIn = (newAccount) => {
-    if (newAccount && !hasOtherBusiness(newAccount)) enableSync.mutate(newAccount);
+    if (newAccount && !getQuestion(newAccount)) enableSync.mutate(newAccount);
   };
 
   return {
-    undecidedAccount: account && hasOtherBusiness(account) ? account : null,
+    account,
+    question: account ? getQuestion(account) : null,
     isPending: signIn.isPending || enableSync.isPending,
     error: signIn.error ?? enableSync.error ?? disconnect.error,
     signIn: () => signIn.mutate(undefined, { onSuccess: handleSignIn }),
-    keepApart: () => {
+    acceptAccount: () => {
       signIn.reset();
       enableSync.mutate(account);
     },

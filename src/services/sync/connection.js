@@ -4,6 +4,7 @@ import { runRead } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { findLocalBusiness, listDriveBusinesses } from "./businesses";
 import { forgetMarker } from "./marker";
+import { readSyncState } from "./syncState";
 
 const ACCOUNT_EMAIL_KEY = "driveAccountEmail";
 export const MAX_DISCONNECTED_LOG_ROW_COUNT = 20_000;
@@ -28,16 +29,19 @@ export const disconnectDrive = async (context) => {
 /**
  * Disconnects, then signs in to a Google account. Nothing is uploaded until `enableSync`, so the
  * caller can first ask what to do about another business in the account.
- * @returns {Promise<?{ accountEmail: string, businesses: object[] }>} Null if the user cancels.
- *   See `listDriveBusinesses`.
+ * @returns {Promise<?{ accountEmail: string, businesses: object[], isBusinessMissing: boolean }>}
+ *   Null if the user cancels. `businesses` is from `listDriveBusinesses`. `isBusinessMissing` tells
+ *   that this business has synced before but has no files here, so the account may be a wrong one.
  */
 export const signInToDrive = async (context) => {
   await disconnectDrive(context);
   if (!(await context.driveAuth.connect())) return null;
-  return {
-    accountEmail: await context.drive.getAccountEmail(),
-    businesses: await listDriveBusinesses(context),
-  };
+  const accountEmail = await context.drive.getAccountEmail();
+  const businesses = await listDriveBusinesses(context);
+  const state = await readSyncState(context);
+  const isBusinessMissing =
+    Boolean(state?.lastSyncedAt) && !businesses.some(({ isCurrent }) => isCurrent);
+  return { accountEmail, businesses, isBusinessMissing };
 };
 
 /** Starts syncing with the account that `signInToDrive` returned. */

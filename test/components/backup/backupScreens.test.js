@@ -171,6 +171,24 @@ describe("BackupSyncScreen", () => {
   });
 });
 
+describe("reconnecting with a different Google account", () => {
+  const email = "personal@example.com";
+
+  it("should upload the business only after the owner confirms the account", async () => {
+    const phone = await createConnectedPhone();
+    phone.owner.driveAuth.revokeGrant();
+    phone.owner.driveAuth.setSignInResult({ email });
+    const app = await renderBackupScreen(phone);
+    await app.tap("Reconnect");
+    await expectText("Is this the right account?");
+    expect(await getAccountEmail(phone.owner)).toBeNull();
+    await app.tap("Yes, use it");
+
+    await waitFor(() => expect(listDriveFiles(phone, "batch", email)).toHaveLength(1));
+    await expectText("Everything is synced");
+  });
+});
+
 describe("connecting a Drive that holds another business", () => {
   let otherPhone;
   let app;
