@@ -16,13 +16,13 @@ const useBadgeProps = (overview, problem) => {
   const { t } = useTranslation();
   const { formatTime, formatShortDate } = useFormat();
   const today = useToday();
-  if (!overview?.isConnected) return null;
-
-  const { isSyncing, progress, unsentChangeCount, lastSyncedAt } = overview;
   if (problem) {
     const label = t(`sync.problems.${problem.name}`);
     return { label, tone: problem.tone, icon: "cloud-alert-outline" };
   }
+  if (!overview?.isConnected) return null;
+
+  const { isSyncing, progress, unsentChangeCount, lastSyncedAt } = overview;
   // The check every minute finds nothing most of the time, and must not make the pill flicker.
   if (isSyncing && (progress || lastSyncedAt === null)) {
     return { label: t("sync.pill.syncing"), tone: "sky", icon: "cloud-sync-outline" };

@@ -5,6 +5,8 @@ const PROBLEM_NAMES = {
   [DRIVE_ERROR_CODES.storageFull]: "driveFull",
 };
 
+const createWarning = (name, code) => ({ name, tone: "warning", error: { code } });
+
 /** Tells whether the phone has no connection, which is a normal state rather than a problem. */
 export const isOffline = ({ isOnline, error }) =>
   !isOnline || error?.code === DRIVE_ERROR_CODES.offline;
@@ -15,9 +17,11 @@ export const isOffline = ({ isOnline, error }) =>
  *   `sync.problems`; `error` gives the advice through `useErrorMessage`.
  */
 export const listSyncProblems = (overview) => {
-  if (!overview?.isConnected) return [];
+  if (!overview?.isConfigured) return [];
+  if (!overview.isConnected) {
+    return overview.hasOtherDevices ? [createWarning("disconnected", "SYNC_DISCONNECTED")] : [];
+  }
   const { error, needsAppUpdate, hasCorruptData, isClockWrong } = overview;
-  const createWarning = (name, code) => ({ name, tone: "warning", error: { code } });
   return [
     error &&
       !isOffline(overview) && { name: PROBLEM_NAMES[error.code] ?? "failed", tone: "error", error },

@@ -9,8 +9,8 @@ export const MAX_COUNTED_CHANGES = 100;
 /**
  * @returns {Promise<object>} `isConfigured` (the build has an OAuth client), `isConnected`,
  *   `accountEmail`, `lastSyncedAt` (epoch ms or null), `unsentChangeCount` (transactions, up to
- *   MAX_COUNTED_CHANGES), `queuedPhotoCount`, and the warnings `isClockWrong`, `needsAppUpdate`
- *   and `hasCorruptData`. Counts are 0 and warnings false while Drive is not connected.
+ *   MAX_COUNTED_CHANGES), `queuedPhotoCount`, `hasOtherDevices`, and the warnings `isClockWrong`,
+ *   `needsAppUpdate` and `hasCorruptData`. Counts are 0 and warnings false while not connected.
  */
 export const getSyncStatus = async (context) => {
   const accountEmail = await getAccountEmail(context);
@@ -18,6 +18,7 @@ export const getSyncStatus = async (context) => {
   const { hasNewerBatch, ...status } = await context.database.read((reader) =>
     reader.get(
       `SELECT last_synced_at,
+         EXISTS (SELECT 1 FROM devices WHERE id <> sync_state.device_id) has_other_devices,
          (SELECT count(*) FROM (SELECT DISTINCT transaction_id FROM change_log WHERE $isConnected
                                 LIMIT ${MAX_COUNTED_CHANGES})) unsent_change_count,
          (SELECT count(DISTINCT photo_id) FROM photo_queue WHERE $isConnected) queued_photo_count,

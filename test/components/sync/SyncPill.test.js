@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { disconnectDrive } from "../../../src/services/sync/connection";
 import { runSync } from "../../../src/services/sync/runSync";
 import { MINUTE_MS } from "../../../src/utils/dates";
 import { createSampleOrder } from "../../support/builders";
@@ -45,6 +46,14 @@ describe("SyncPill", () => {
     await app.tap("Reconnect");
 
     expect(await screen.findByText(/The owner needs to reconnect/)).toBeOnTheScreen();
+  });
+
+  it("should tell staff that sync is off when one of several phones is disconnected", async () => {
+    await disconnectDrive(first.owner);
+    const app = await renderHome();
+    await app.tap("Sync is off");
+
+    expect(await screen.findByText(/not syncing with your other phones/)).toBeOnTheScreen();
   });
 
   it("should tell staff to fix a wrong clock", async () => {

@@ -72,6 +72,7 @@ describe("getSyncStatus", () => {
       lastSyncedAt: Date.parse("2027-01-07T10:00:00+05:30"),
       unsentChangeCount: 2,
       queuedPhotoCount: 0,
+      hasOtherDevices: true,
       isClockWrong: false,
       needsAppUpdate: false,
       hasCorruptData: false,
