@@ -1,5 +1,6 @@
 import { compareBy } from "../../utils/collections";
 import { runRead } from "../database/runService";
+import { UNSTATED_REASON } from "../ledger/documents";
 import { canServeCustomers, PERMISSIONS } from "../permissions";
 
 const AUTHOR_COLUMNS = `record.id, record.created_at, record.reason,
@@ -18,9 +19,12 @@ const SELECT_INVOICE_ENTRIES = `
   FROM document_revisions record LEFT JOIN invoices invoice ON invoice.revision_id = record.id
   WHERE record.source_id = $orderId`;
 
+// Only `voidExcessWriteOffs` voids a payment without a reason.
 const SELECT_PAYMENT_ENTRIES = `
   SELECT ${AUTHOR_COLUMNS}, 4 sort_rank, payment.method, payment.amount_paise,
-         payment.kind || iif(record.is_void, '_voided', '') kind
+         CASE WHEN NOT record.is_void THEN payment.kind
+              WHEN record.reason = '${UNSTATED_REASON}' THEN 'write_off_voided_by_sync'
+              ELSE payment.kind || '_voided' END kind
   FROM payments payment
   CROSS JOIN document_revisions original ON original.id = payment.revision_id
   CROSS JOIN document_revisions record ON record.source_id = original.source_id

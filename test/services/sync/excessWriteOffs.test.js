@@ -1,4 +1,5 @@
 import { cancelOrder, correctInvoice } from "../../../src/services/orders/amendOrder";
+import { listOrderHistory } from "../../../src/services/orders/orderHistory";
 import { voidPayment, writeOffBalance } from "../../../src/services/payments/amendPayments";
 import { runSync } from "../../../src/services/sync/runSync";
 import { MINUTE_MS } from "../../../src/utils/dates";
@@ -52,6 +53,15 @@ describe("a write-off of ₹212.40 on one of two offline phones", () => {
     await syncAndVerify(first, second);
 
     expect(await readAmounts(first)).toEqual({ balancePaise, badDebtsPaise: 0 });
+  });
+
+  it("should show in the order's history that sync voided it", async () => {
+    await payOrder(second, order, 21240);
+    await writeOffOrder(first);
+    await syncAndVerify(first, second);
+
+    const [newestEntry] = await listOrderHistory(first.owner, { orderId });
+    expect(newestEntry).toMatchObject({ kind: "write_off_voided_by_sync", amountPaise: 21240 });
   });
 
   it("should stay when the other raises the total", async () => {

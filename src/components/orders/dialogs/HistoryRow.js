@@ -18,6 +18,7 @@ const APPEARANCE_BY_KIND = {
   refund_voided: VOIDED,
   write_off: { icon: "eraser", tone: "coral" },
   write_off_voided: VOIDED,
+  write_off_voided_by_sync: VOIDED,
   step_back: { icon: "undo", tone: "coral" },
 };
 
