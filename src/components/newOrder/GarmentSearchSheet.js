@@ -10,16 +10,10 @@ import { Divider, ListRow, SearchField, Sheet } from "../shared";
 import { formatListPrice } from "./lineText";
 import { useAddItem } from "./useAddItem";
 
-const GarmentSearch = ({ menu, onClose }) => {
+const GarmentSearch = ({ menu, onSelect }) => {
   const { t } = useTranslation();
-  const addItem = useAddItem();
   const [searchText, setSearchText] = useState("");
   const typedName = normalizeLine(searchText);
-
-  const selectItem = (item) => {
-    onClose();
-    addItem(item);
-  };
 
   const unlistedRow = (
     <ListRow
@@ -31,7 +25,7 @@ const GarmentSearch = ({ menu, onClose }) => {
       }
       titleTone="primary"
       subtitle={t("newOrder.search.addHint")}
-      onPress={() => selectItem({ ...menu.unlistedItem, garmentName: typedName || null })}
+      onPress={() => onSelect({ ...menu.unlistedItem, garmentName: typedName || null })}
     />
   );
 
@@ -58,7 +52,7 @@ const GarmentSearch = ({ menu, onClose }) => {
             tone="neutral"
             title={translateName(t, item.garmentName)}
             value={formatListPrice(t, item)}
-            onPress={() => selectItem(item)}
+            onPress={() => onSelect(item)}
           />
         )}
         contentContainerStyle={styles.list}
@@ -69,9 +63,16 @@ const GarmentSearch = ({ menu, onClose }) => {
 
 const GarmentSearchSheet = ({ menu, onClose }) => {
   const { t } = useTranslation();
+  const addItem = useAddItem();
+
+  const selectItem = (item) => {
+    onClose();
+    addItem(item);
+  };
+
   return (
     <Sheet title={translateName(t, menu.serviceName)} isTall isScrollable={false} onClose={onClose}>
-      <GarmentSearch menu={menu} onClose={onClose} />
+      <GarmentSearch menu={menu} onSelect={selectItem} />
     </Sheet>
   );
 };
