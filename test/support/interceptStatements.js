@@ -4,7 +4,7 @@ export const interceptStatements = (sqlite, onStatement) => ({
   openConnection: async (name) => {
     const connection = await sqlite.openConnection(name);
     const intercept = (methodName) => async (sql, parameters) => {
-      onStatement(sql, parameters);
+      await onStatement(sql, parameters);
       return connection[methodName](sql, parameters);
     };
     return {
