@@ -8,7 +8,13 @@ import App from "../src/App";
 import { createI18n } from "../src/locales/i18n";
 import { FONT_ASSETS } from "../src/styles/fonts";
 import { paperSettings, paperTheme } from "../src/styles/libraryThemes";
-import { applyDamage, applyReset, hasBusiness, openDevData } from "./devData";
+import {
+  applyDamage,
+  applyReset,
+  hasBusiness,
+  importRequestedDatabase,
+  openDevData,
+} from "./devData";
 import DevFrame from "./panel/DevFrame";
 import DevPanel from "./panel/DevPanel";
 import StartScreen from "./panel/StartScreen";
@@ -22,6 +28,7 @@ const prepareLaunch = async () => {
   await applyReset(host);
   const adapters = await createStandIns(host);
   await applyDamage(adapters);
+  await importRequestedDatabase(adapters);
   // If the database does not open, App shows its own screen for that.
   return { adapters, isStarted: await hasBusiness(adapters).catch(() => true) };
 };

@@ -83,3 +83,13 @@ export const applyReset = async (host) => {
   await host.files.remove(DRIVE_DIRECTORY);
   await host.storage.clear();
 };
+
+/** In a browser, `?database=URL` loads a file written by `npm run seed` into an empty device. */
+export const importRequestedDatabase = async (adapters) => {
+  const url = Platform.OS === "web" && new URLSearchParams(window.location.search).get("database");
+  if (!url || (await hasBusiness(adapters))) return;
+  const response = await fetch(url);
+  if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+  const name = getDatabaseName(await getLiveGeneration(adapters));
+  await adapters.sqlite.appendToFile(name, new Uint8Array(await response.arrayBuffer()));
+};

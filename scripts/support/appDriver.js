@@ -3,7 +3,7 @@ import { createI18n, LANGUAGE_STORAGE_KEY } from "../../src/locales/i18n";
 
 const ACTION_TIMEOUT_MS = 20_000;
 // The first load waits for Metro to build the bundle.
-const LOAD_TIMEOUT_MS = 300_000;
+export const LOAD_TIMEOUT_MS = 300_000;
 const CONTROL_ROLES = ["button", "tab", "radio", "checkbox", "switch", "link", "menuitem"];
 
 const escapePattern = (text) => text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");

@@ -1,7 +1,7 @@
 // Steps on the New order screen, for the driver of appDriver.js.
 import { translateName } from "../../src/locales/translateName";
 
-const PHONE_NUMBER = /\d{5} \d{5}/;
+export const PHONE_NUMBER = /\d{5} \d{5}/;
 const INVOICE_NUMBER = /^KL-\w+-\d+$/;
 
 /** From Home, opens New order for the first customer and taps each of `garmentNames`. */

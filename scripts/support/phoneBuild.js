@@ -5,7 +5,7 @@ import path from "node:path";
 
 export const PROJECT_DIRECTORY = path.join(__dirname, "../..");
 
-const runExpo = (cwd, commandArguments) =>
+export const runExpo = (cwd, commandArguments) =>
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...commandArguments], {
     cwd,
     env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
