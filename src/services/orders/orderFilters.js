@@ -8,6 +8,9 @@ export const ORDER_IS_AWAITING_PICKUP =
   "(status = 'open' AND due_date < $today AND stage = 'packed')";
 export const ORDER_IS_UNCLAIMED =
   "(status = 'open' AND stage = 'packed' AND stage_at < $unclaimedBeforeMs)";
+// The subquery reads only the index. Without it, SQLite reads the row of every unpaid order.
+const ORDER_HAS_REFUND_DUE = `refund_due_paise > 0 AND created_at IN (
+  SELECT created_at FROM order_summaries WHERE balance_paise <> 0 AND balance_paise < 0)`;
 
 // `name` is the row property by which a list is grouped. `keys` maps the row properties of the
 // sort order to their SQL expressions.
@@ -62,7 +65,7 @@ export const ORDER_FILTERS = {
   unpaid: defineMoneyFilter("balance_paise > 0"),
   // stage_at is not in the index, so this filter follows the index order and stops at a full page.
   unclaimed: { ...defineOpenFilter(ORDER_IS_UNCLAIMED), sort: OLDEST_DUE_FIRST, isCounted: false },
-  refundDue: defineMoneyFilter("balance_paise < 0 AND refund_due_paise > 0"),
+  refundDue: defineMoneyFilter(ORDER_HAS_REFUND_DUE),
   deliveredToday: defineDeliveredFilter("stage_at >= $todayStartMs"),
   delivered: defineDeliveredFilter("TRUE"),
   cancelled: {

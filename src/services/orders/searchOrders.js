@@ -7,6 +7,8 @@ import { selectOrderPage } from "./orderPages";
 
 /** Beyond this many matching customers, reading orders by time fills a page sooner than sorting. */
 const MAX_SORTED_CUSTOMERS = 300;
+/** Unclaimed orders accumulate. Open orders beyond this many are found by their whole sequence. */
+const MAX_PARTIAL_NUMBER_ORDERS = 1000;
 /** Any part of the series, then the sequence: "KL-MG-1042", "mg 1042", "#1042". */
 const INVOICE_NUMBER = /^#?(.*?)(\d+)$/;
 /** Letters alone are a name, or "k" would match every number that starts with "KL". */
@@ -46,8 +48,11 @@ const findCustomerIds = async (reader, customerSearch) => {
 };
 
 const EXACT_MATCH_IDS = "SELECT value FROM json_each($exactMatchIds)";
-const PARTIAL_NUMBER_IDS = `SELECT order_id FROM order_summaries INDEXED BY open_orders
-  WHERE status = 'open' AND $code <> '' AND instr(replace(invoice_no, '-', ''), $code)`;
+const PARTIAL_NUMBER_IDS = `
+  SELECT order_id FROM (
+    SELECT order_id, invoice_no FROM order_summaries INDEXED BY open_orders
+    WHERE status = 'open' AND $code <> '' ORDER BY due_date DESC LIMIT ${MAX_PARTIAL_NUMBER_ORDERS}
+  ) WHERE instr(replace(invoice_no, '-', ''), $code)`;
 // A plain equality would make SQLite walk the store's whole history in place of the matches.
 const IS_IN_STORE = "($searchStoreId IS NULL OR store_id = $searchStoreId)";
 const IS_OTHER_MATCH = `${IS_IN_STORE} AND invoice_no IS NOT NULL
