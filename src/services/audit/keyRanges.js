@@ -1,14 +1,14 @@
-const DEFAULT_RANGE_ROW_COUNT = 2000;
+const RANGE_ROW_COUNT = 200;
 /** Sorts after every id and date. */
 const MAX_KEY = "\uffff";
 
 /**
- * Splits an indexed text column into inclusive ranges of about `rangeRowCount` rows that
+ * Splits an indexed text column into inclusive ranges of about RANGE_ROW_COUNT rows that
  * together cover every possible key. Long work runs one range at a time, so memory stays bounded
  * and other actions get their turn in the queue.
  * @returns {Promise<{ firstId: string, lastId: string }[]>}
  */
-const listKeyRanges = async (database, { tableName, column }, rangeRowCount) => {
+const listKeyRanges = async (database, { tableName, column }) => {
   const ranges = [];
   let lastId = "";
   while (lastId !== MAX_KEY) {
@@ -17,7 +17,7 @@ const listKeyRanges = async (database, { tableName, column }, rangeRowCount) => 
     const boundary = await database.read((reader) =>
       reader.get(
         `SELECT ${column} key FROM ${tableName} WHERE ${column} >= ?
-         ORDER BY ${column} LIMIT 1 OFFSET ${rangeRowCount}`,
+         ORDER BY ${column} LIMIT 1 OFFSET ${RANGE_ROW_COUNT}`,
         [firstId],
       ),
     );
@@ -36,10 +36,10 @@ export const ENTRY_DATE_KEY = { tableName: "journal_entries", column: "business_
  * Pairs each task with each range of its `key`. A task without a key is one step.
  * @returns {Promise<{ task: object, range: object }[]>}
  */
-export const listSteps = async (database, tasks, rangeRowCount = DEFAULT_RANGE_ROW_COUNT) => {
+export const listSteps = async (database, tasks) => {
   const steps = [];
   for (const task of tasks) {
-    const ranges = task.key ? await listKeyRanges(database, task.key, rangeRowCount) : [{}];
+    const ranges = task.key ? await listKeyRanges(database, task.key) : [{}];
     steps.push(...ranges.map((range) => ({ task, range })));
   }
   return steps;

@@ -4,7 +4,6 @@ import { DETAIL_TABLES } from "../ledger/documents";
 import { throwIfCancelled } from "./driveRequests";
 
 const IN_RANGE = "BETWEEN $firstId AND $lastId";
-const RANGE_ROW_COUNT = 200;
 
 // A source selects the rows of one table, aliased `record`, in a range of keys. Rows with the same
 // `group` become one transaction.
@@ -95,7 +94,7 @@ export const enqueueAllRows = async (session) => {
     );
 
   await database.write((transaction) => transaction.run("DELETE FROM change_log"));
-  const steps = await listSteps(database, TASKS, RANGE_ROW_COUNT);
+  const steps = await listSteps(database, TASKS);
   for (const [index, { task, range }] of steps.entries()) {
     throwIfCancelled(session);
     session.reportProgress("preparing", index / steps.length);
