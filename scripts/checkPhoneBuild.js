@@ -4,6 +4,8 @@ import assert from "node:assert/strict";
 import { exportPhoneBundles, generateNativeManifests } from "./support/phoneBuild";
 
 const DEVELOPMENT_SOURCE = /^\/(dev|test|scripts)\//;
+/** Paper's entry point imports every component. See babel.config.js. */
+const PAPER_ENTRY = /\/react-native-paper\/(src|lib\/\w+)\/index\./;
 // Gradle adds the Bluetooth and network-state permissions from those libraries' own manifests.
 const ANDROID_PERMISSIONS = ["ACCESS_FINE_LOCATION", "CAMERA", "INTERNET", "VIBRATE"];
 // LocalNetwork belongs to expo-dev-client, whose build phase removes it from a release.
@@ -18,7 +20,7 @@ const checkBundles = () => {
   for (const { platform, bundleBytes, assetBytes, sources } of bundles) {
     assert(sources.includes("/src/App.js"), `The ${platform} source map does not list /src/App.js`);
     assert.deepEqual(
-      sources.filter((source) => DEVELOPMENT_SOURCE.test(source)),
+      sources.filter((source) => DEVELOPMENT_SOURCE.test(source) || PAPER_ENTRY.test(source)),
       [],
     );
     console.log(

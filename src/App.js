@@ -1,8 +1,7 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import { I18nextProvider } from "react-i18next";
-import { StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { StyleSheet, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -25,7 +24,7 @@ const App = ({ adapters, openData = openBusinessData }) => {
   if (!i18n || !(areFontsLoaded || fontError)) return null;
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <View style={styles.root}>
       <StatusBar style="dark" />
       <AdaptersContext value={adapters}>
         <I18nextProvider i18n={i18n}>
@@ -44,7 +43,7 @@ const App = ({ adapters, openData = openBusinessData }) => {
           </SafeAreaProvider>
         </I18nextProvider>
       </AdaptersContext>
-    </GestureHandlerRootView>
+    </View>
   );
 };
 

@@ -1,14 +1,15 @@
 import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { DefaultTheme } from "@react-navigation/native";
-import { configureFonts, MD3LightTheme } from "react-native-paper";
+// Paper's Babel plugin has no mapping for the name MD3LightTheme, and would bundle all of Paper.
+import { configureFonts, DefaultTheme as PaperLightTheme } from "react-native-paper";
 
 import { colors, palette, tones } from "./theme";
 
 export const paperTheme = {
-  ...MD3LightTheme,
+  ...PaperLightTheme,
   fonts: configureFonts({ config: { fontFamily: "Inter_400Regular", fontWeight: "400" } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...PaperLightTheme.colors,
     primary: colors.primary,
     primaryContainer: colors.primarySoft,
     onPrimaryContainer: palette.teal[900],

@@ -2,7 +2,6 @@ import { format } from "node:util";
 
 import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import "@testing-library/react-native/dont-cleanup-after-each";
-import "react-native-gesture-handler/jestSetup";
 
 // Jest has no layout engine, so the two libraries that measure native views get fixed sizes.
 jest.mock(
