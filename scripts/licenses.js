@@ -6,7 +6,8 @@ import path from "node:path";
 import { format, resolveConfig } from "prettier";
 
 import { groupBy } from "../src/utils/collections";
-import { exportPhoneBundles, PROJECT_DIRECTORY } from "./support/phoneBuild";
+import { exportPhoneBundles } from "./support/phoneBuild";
+import { PROJECT_DIRECTORY } from "./support/projectDirectory";
 
 const OUTPUT_PATH = path.join(PROJECT_DIRECTORY, "assets/licenses.json");
 const PACKAGE_DIRECTORY = /^.*node_modules\/(@[^/]+\/)?[^/]+/;

@@ -2,14 +2,13 @@ import { updateBusiness } from "../../src/services/business/updateBusiness";
 import { createStore } from "../../src/services/stores/stores";
 import { setStartingBalance } from "../../src/services/transfers/startingBalances";
 import { compareBy, sumBy } from "../../src/utils/collections";
-import { addDays, getBusinessDate, getDayStartMs, MINUTE_MS } from "../../src/utils/dates";
+import { addDays, getBusinessDate, getDayStartMs, HOUR_MS } from "../../src/utils/dates";
 import { createFakeClock } from "../../test/fakes/device/fakeClock";
 import { createSeededRandom } from "../../test/fakes/device/seededRandom";
 import { createSampleBusiness } from "./createSampleBusiness";
 import { takeOrder } from "./orderLifecycle";
 import { closeStore, DRAWER_FLOAT_PAISE, openStore } from "./storeRoutine";
 
-const HOUR_MS = 60 * MINUTE_MS;
 const DAYS_PER_TRANSACTION = 15;
 const BRANCHES = [
   { name: "Indiranagar", code: "IN", address: "80 Feet Road, Indiranagar, Bengaluru 560038" },

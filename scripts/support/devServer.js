@@ -1,10 +1,10 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import net from "node:net";
-import path from "node:path";
 import { setTimeout as delay } from "node:timers/promises";
 
-const PROJECT_DIRECTORY = path.join(__dirname, "../..");
+import { PROJECT_DIRECTORY } from "./projectDirectory";
+
 const START_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 250;
 

@@ -3,7 +3,7 @@ import fs from "node:fs";
 import os from "node:os";
 import path from "node:path";
 
-export const PROJECT_DIRECTORY = path.join(__dirname, "../..");
+import { PROJECT_DIRECTORY } from "./projectDirectory";
 
 export const runExpo = (cwd, commandArguments) =>
   execFileSync(process.execPath, [require.resolve("expo/bin/cli"), ...commandArguments], {

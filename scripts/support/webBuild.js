@@ -3,7 +3,8 @@ import fs from "node:fs/promises";
 import http from "node:http";
 import path from "node:path";
 
-import { PROJECT_DIRECTORY, runExpo } from "./phoneBuild";
+import { runExpo } from "./phoneBuild";
+import { PROJECT_DIRECTORY } from "./projectDirectory";
 
 export const WEB_DIRECTORY = path.join(PROJECT_DIRECTORY, ".cache/web");
 const CONTENT_TYPES = {

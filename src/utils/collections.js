@@ -24,3 +24,7 @@ export const compareBy =
     if (right[name] === null) return 1;
     return left[name] === null || left[name] < right[name] ? -1 : 1;
   };
+
+/** Returns an object with the sum over `rows` of each of `fieldNames`. */
+export const sumFields = (rows, fieldNames) =>
+  Object.fromEntries(fieldNames.map((name) => [name, sumBy(rows, (row) => row[name])]));

@@ -4,7 +4,8 @@ import utc from "dayjs/plugin/utc";
 dayjs.extend(utc);
 
 export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 /** India is at +05:30 all year. */
 const INDIA_OFFSET_MS = 330 * MINUTE_MS;
 

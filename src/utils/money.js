@@ -2,6 +2,7 @@ import { sumBy } from "./collections";
 import { parseDecimal } from "./decimal";
 import { convertToAsciiDigits, normalizeLine } from "./text";
 
+export const PAISE_PER_RUPEE = 100;
 /** ₹99,99,999.99 */
 export const MAX_AMOUNT_PAISE = 999_999_999;
 
@@ -57,7 +58,8 @@ export const multiplyAndRound = (value, numerator, denominator) => {
 };
 
 /** Rounds non-negative paise to the nearest rupee, 50 paise up. */
-export const roundToRupee = (amountPaise) => multiplyAndRound(amountPaise, 1, 100) * 100;
+export const roundToRupee = (amountPaise) =>
+  multiplyAndRound(amountPaise, 1, PAISE_PER_RUPEE) * PAISE_PER_RUPEE;
 
 /**
  * Splits `totalPaise` in proportion to `weights` by largest remainder, so the shares add up to

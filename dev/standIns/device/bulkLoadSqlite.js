@@ -1,5 +1,6 @@
 import { Asset } from "expo-asset";
 
+import { yieldToEventLoop } from "../../../src/utils/eventLoop";
 import { importDatabase } from "./browserSqlite";
 
 const loadSqlJs = () => {
@@ -31,7 +32,7 @@ export const bulkLoadSqlite = {
       execAsync: async (sql) => {
         database.exec(sql);
         // Lets the browser draw the progress bar between transactions.
-        await new Promise((resolve) => setTimeout(resolve));
+        await yieldToEventLoop();
       },
       runAsync: async (sql, parameters) => {
         await executeStatement(sql, parameters);

@@ -1,3 +1,4 @@
+import { concatenateBytes } from "../../utils/bytes";
 import { TRANSFER_ERROR_CODES } from "./backoff";
 import { CHUNK_SIZE_BYTES } from "./constants";
 import { FILE_FIELDS } from "./fileResource";
@@ -16,11 +17,7 @@ const buildMultipartBody = (metadata, bytes, boundary) => {
       `--${boundary}\r\nContent-Type: ${BINARY_TYPE}\r\n\r\n`,
   );
   const tail = encoder.encode(`\r\n--${boundary}--`);
-  const body = new Uint8Array(head.length + bytes.length + tail.length);
-  body.set(head);
-  body.set(bytes, head.length);
-  body.set(tail, head.length + bytes.length);
-  return body.buffer;
+  return concatenateBytes([head, bytes, tail]).buffer;
 };
 
 const uploadMultipart = (transport, { method, path, metadata, bytes, checksum, signal }) => {

@@ -1,6 +1,7 @@
 import { PermissionsAndroid, Platform } from "react-native";
 import BluetoothClassic from "react-native-bluetooth-classic";
 
+import { waitForDuration } from "../../utils/eventLoop";
 import { waitForAbort } from "./waitForAbort";
 
 const { PERMISSIONS, RESULTS } = PermissionsAndroid;
@@ -75,7 +76,7 @@ export const bluetooth = {
       chunkSizeBytes: CHUNK_SIZE_BYTES,
       write: async (bytes) => {
         await BluetoothClassic.writeToDevice(address, bytes);
-        await new Promise((resolve) => setTimeout(resolve, CHUNK_INTERVAL_MS));
+        await waitForDuration(CHUNK_INTERVAL_MS);
       },
       close: async () => {
         closeTimers.set(

@@ -1,5 +1,6 @@
 import BleManager from "react-native-ble-manager";
 
+import { waitForDuration } from "../../utils/eventLoop";
 import { waitForAbort } from "./waitForAbort";
 
 const MAX_CHUNK_SIZE_BYTES = 100;
@@ -75,7 +76,7 @@ export const bluetooth = {
         return;
       }
       await BleManager.writeWithoutResponse(...parameters);
-      await new Promise((resolve) => setTimeout(resolve, CHUNK_INTERVAL_MS));
+      await waitForDuration(CHUNK_INTERVAL_MS);
     };
     return { chunkSizeBytes, write, close: () => disconnect(peripheralId) };
   },

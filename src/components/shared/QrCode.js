@@ -1,27 +1,13 @@
-import createQrCode from "qrcode-generator";
 import { useMemo } from "react";
 import { View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
 
+import { buildCodePath, encodeQrCode } from "../../services/printing/codes";
 import { colors } from "../../styles/theme";
 
-const QUIET_ZONE_MODULES = 4;
-
 const buildSymbol = (value) => {
-  const code = createQrCode(0, "M");
-  code.addData(value);
-  code.make();
-
-  const moduleCount = code.getModuleCount();
-  let path = "";
-  for (let row = 0; row < moduleCount; row += 1) {
-    for (let column = 0; column < moduleCount; column += 1) {
-      if (code.isDark(row, column)) {
-        path += `M${column + QUIET_ZONE_MODULES} ${row + QUIET_ZONE_MODULES}h1v1h-1z`;
-      }
-    }
-  }
-  return { path, width: moduleCount + 2 * QUIET_ZONE_MODULES };
+  const code = encodeQrCode(value);
+  return { path: buildCodePath(code), width: code.width };
 };
 
 const QrCode = ({ value, size = 240, label }) => {

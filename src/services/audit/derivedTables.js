@@ -1,4 +1,4 @@
-import { runRead } from "../database/runService";
+import { requirePermission } from "../database/runService";
 import { SELECT_GARMENTS, SELECT_ORDER_SUMMARIES } from "../orders/summaryQueries";
 import { PERMISSIONS } from "../permissions";
 import { ENTRY_DATE_KEY, listSteps, ORDER_KEY } from "./keyRanges";
@@ -82,6 +82,6 @@ export const recomputeDerivedTables = async (database, onProgress) => {
  * @param {{ onProgress?: (fraction: number) => void }} [input]
  */
 export const rebuildDerivedTables = async (context, { onProgress } = {}) => {
-  await runRead(context, PERMISSIONS.manageBusiness, () => {});
+  await requirePermission(context, PERMISSIONS.manageBusiness);
   await recomputeDerivedTables(context.database, onProgress);
 };

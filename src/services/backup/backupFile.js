@@ -1,6 +1,6 @@
 // A backup file is the backup's parts, one after another. With one part it is an ordinary zip.
 import { getBusinessDate } from "../../utils/dates";
-import { runRead } from "../database/runService";
+import { requirePermission } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
 import { shareFile } from "../sharing/shareFiles";
@@ -26,7 +26,7 @@ const END_RECORD = {
 
 /** Writes a backup to `path` of the files adapter. `options` are those of `createBackup`. */
 export const writeBackupFile = async (context, { path, ...options }) => {
-  await runRead(context, PERMISSIONS.manageBusiness, () => {});
+  await requirePermission(context, PERMISSIONS.manageBusiness);
   await context.files.remove(path);
   const writePart = (bytes) => context.files.appendBytes(path, bytes);
   await createBackup(context, { ...options, writePart });

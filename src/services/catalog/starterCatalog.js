@@ -1,10 +1,9 @@
+import { PAISE_PER_RUPEE } from "../../utils/money";
 import { createId } from "../database/ids";
 import { insertRows } from "../database/rows";
 import { EXPRESS_SERVICE } from "../orders/expressService";
 import { SAC_BY_CATEGORY } from "../tax/gst";
 import { derivePriceId } from "./prices";
-
-const PAISE_PER_RUPEE = 100;
 
 const SERVICES = [
   { name: "Dry clean", category: "dry_clean", unit: "piece", defaultPricePaise: 12000 },

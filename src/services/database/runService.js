@@ -23,3 +23,6 @@ export const runWrite = (context, permission, work) =>
     const reader = await createReader(context, executor, permission);
     return work({ ...reader, transactionId: createId(context) });
   });
+
+/** Checks `permission` for a service that does its work outside `runRead` and `runWrite`. */
+export const requirePermission = (context, permission) => runRead(context, permission, () => {});

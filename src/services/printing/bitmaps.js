@@ -21,14 +21,3 @@ export const createBitmap = (matrix, { scaleX = 1, scaleY = 1, leftDots = 0 } = 
   };
   return Array.from({ length: matrix.height }, (_, y) => Array(scaleY).fill(packRow(y))).flat();
 };
-
-/** Joins arrays of bytes into one Uint8Array. */
-export const concatenateBytes = (parts) => {
-  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
-  let offset = 0;
-  for (const part of parts) {
-    bytes.set(part, offset);
-    offset += part.length;
-  }
-  return bytes;
-};

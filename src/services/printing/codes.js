@@ -30,8 +30,11 @@ export const encodeQrCode = (text) => {
   return { width, height: width, isDark };
 };
 
-/** Renders a code as an SVG element that stretches to the size that `className` gives it. */
-export const renderCodeSvg = ({ width, height, isDark }, className) => {
+/**
+ * @param {import("./bitmaps").Matrix} code
+ * @returns {string} SVG path data of the dark modules, one unit a module.
+ */
+export const buildCodePath = ({ width, height, isDark }) => {
   let path = "";
   for (let y = 0; y < height; y += 1) {
     for (let x = 0; x < width; x += 1) {
@@ -41,7 +44,13 @@ export const renderCodeSvg = ({ width, height, isDark }, className) => {
       if (x > startX) path += `M${startX} ${y}H${x}v1H${startX}z`;
     }
   }
+  return path;
+};
+
+/** Renders a code as an SVG element that stretches to the size that `className` gives it. */
+export const renderCodeSvg = (code, className) => {
+  const { width, height } = code;
   return html`<svg class="${className}" viewBox="0 0 ${width} ${height}" preserveAspectRatio="none">
-    <path d="${path}" />
+    <path d="${buildCodePath(code)}" />
   </svg>`;
 };

@@ -1,7 +1,8 @@
 import ReceiptPrinterEncoder from "@point-of-sale/receipt-printer-encoder";
 
+import { concatenateBytes } from "../../utils/bytes";
 import { yieldToEventLoop } from "../../utils/eventLoop";
-import { concatenateBytes, createBitmap } from "./bitmaps";
+import { createBitmap } from "./bitmaps";
 import { encodeBarcode, encodeQrCode } from "./codes";
 import { cacheRasterizer, convertToPrinterText } from "./printerText";
 

@@ -1,4 +1,4 @@
-import { runRead } from "../database/runService";
+import { requirePermission, runRead } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 
 const STORAGE_KEY = "printerSettings";
@@ -23,7 +23,7 @@ const DEFAULT_SETTINGS = {
 
 /** Whoever may print may set up this phone's printer, since the owner may be at another store. */
 export const authorizePrinting = (context) =>
-  runRead(context, PERMISSIONS.serveCustomers, () => {});
+  requirePermission(context, PERMISSIONS.serveCustomers);
 
 /** @returns {Promise<PrinterSettings>} */
 export const readPrinterSettings = async (storage) => ({

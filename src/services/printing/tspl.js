@@ -1,5 +1,5 @@
 // TSPL, the command language of label printers, for 50 × 25 mm labels: 400 × 200 dots.
-import { concatenateBytes } from "./bitmaps";
+import { concatenateBytes } from "../../utils/bytes";
 import { cacheRasterizer, convertToPrinterText } from "./printerText";
 
 const LEFT_DOTS = 12;

@@ -1,6 +1,7 @@
+import { sumFields } from "../../utils/collections";
 import { DAY_MS, getDayStartMs } from "../../utils/dates";
 import { ACCOUNT_IDS } from "../ledger/accounts";
-import { IN_STORE, runReport, sumFields } from "./scope";
+import { IN_STORE, runReport } from "./scope";
 
 /** Inclusive ranges of the days since an order was taken. `field` names the amount in a row. */
 export const AGE_BUCKETS = [

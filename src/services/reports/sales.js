@@ -1,5 +1,6 @@
+import { sumFields } from "../../utils/collections";
 import { SELECT_CREDIT_NOTES, selectDailyNumbers } from "./salesQueries";
-import { IN_SCOPE, runReport, sumFields } from "./scope";
+import { IN_SCOPE, runReport } from "./scope";
 
 const DAY_FIELDS = ["invoiceCount", "creditNoteCount", "taxablePaise", "taxPaise", "totalPaise"];
 

@@ -1,4 +1,3 @@
-import { sumBy } from "../../utils/collections";
 import { getDateBounds } from "../../utils/periods";
 import { runRead } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
@@ -18,7 +17,3 @@ export const runReport = (context, input, work) =>
   runRead(context, PERMISSIONS.manageBusiness, (reader) =>
     work(reader, { ...getDateBounds(input), storeId: input.storeId ?? null }),
   );
-
-/** Returns an object with the sum over `rows` of each of `fieldNames`. */
-export const sumFields = (rows, fieldNames) =>
-  Object.fromEntries(fieldNames.map((name) => [name, sumBy(rows, (row) => row[name])]));

@@ -1,9 +1,9 @@
-import { compareBy, groupBy } from "../../utils/collections";
+import { compareBy, groupBy, sumFields } from "../../utils/collections";
 import { ACCOUNT_IDS } from "../ledger/accounts";
 import { getAccountBalance } from "../ledger/balances";
 import { getInvoiceKind, getStateTaxName } from "../tax/gst";
 import { listNumberRanges } from "./numberRanges";
-import { IN_SCOPE, runReport, sumFields } from "./scope";
+import { IN_SCOPE, runReport } from "./scope";
 
 export const TAX_FIELDS = ["taxablePaise", "cgstPaise", "sgstPaise", "igstPaise", "taxPaise"];
 

@@ -1,12 +1,13 @@
 // Limits guessing. The failure count is stored in `pin_attempts`. The start of the lockout is kept
 // in memory on the monotonic clock, so setting the clock has no effect and a restart restarts it.
+import { MINUTE_MS } from "../../utils/dates";
 import { runWrite } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
 
 const MAX_ATTEMPT_COUNT = 5;
 const FIRST_LOCKOUT_MS = 30_000;
-const MAX_LOCKOUT_MS = 15 * 60_000;
+const MAX_LOCKOUT_MS = 15 * MINUTE_MS;
 
 /** For each open database, a Map from subject id to the monotonic start time of its lockout. */
 const startTimesByDatabase = new WeakMap();

@@ -1,6 +1,6 @@
 // The connection belongs to the phone, so it is kept in key-value storage: a restore leaves it as
 // it is, and a reinstall clears it even where the keychain keeps Google's token.
-import { runRead } from "../database/runService";
+import { requirePermission } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { findLocalBusiness, listDriveBusinesses } from "./businesses";
 import { forgetMarker } from "./marker";
@@ -12,7 +12,7 @@ export const MAX_DISCONNECTED_LOG_ROW_COUNT = 20_000;
 /** Requires an owner, except on a phone without a business, where anyone may connect or restore. */
 export const requireOwnerIfSetUp = async (context) => {
   if (!(await findLocalBusiness(context))) return;
-  await runRead(context, PERMISSIONS.manageBusiness, () => {});
+  await requirePermission(context, PERMISSIONS.manageBusiness);
 };
 
 /** @returns {Promise<?string>} The Google account that this phone syncs with, or null. */

@@ -1,9 +1,9 @@
-import { DAY_MS, MINUTE_MS } from "../../utils/dates";
+import { DAY_MS, HOUR_MS } from "../../utils/dates";
 import { SCHEMA_VERSION } from "../database/migrate";
 import { parseFileNames } from "./fileNames";
 
 /** A file can take minutes to appear in listings, so each listing overlaps the previous one. */
-const MAX_LISTING_LAG_MS = 60 * MINUTE_MS;
+const MAX_LISTING_LAG_MS = HOUR_MS;
 
 /** Returns Drive's time from which to list files, or null when all of them are to be listed. */
 const getListingStart = async (reader) => {

@@ -1,5 +1,5 @@
-import { concatenateBytes } from "../../../src/services/printing/bitmaps";
 import { createPrinterService } from "../../../src/services/printing/printerService";
+import { concatenateBytes } from "../../../src/utils/bytes";
 
 export const RECEIPT_PRINTER = { id: "00:00:00:00:00:01", name: "POS-58" };
 export const LABEL_PRINTER = { id: "00:00:00:00:00:02", name: "Label-50" };

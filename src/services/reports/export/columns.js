@@ -1,7 +1,7 @@
 import dayjs from "dayjs";
 
 import { formatPercent } from "../../../utils/decimal";
-import { formatPaiseWithoutSymbol } from "../../../utils/money";
+import { formatPaiseWithoutSymbol, PAISE_PER_RUPEE } from "../../../utils/money";
 
 export const formatExportDate = (date) => dayjs(date).format("D MMM YYYY");
 
@@ -29,7 +29,7 @@ export const column = {
   amount: defineColumnType({
     isNumeric: true,
     formatForPdf: formatPaiseWithoutSymbol,
-    formatForCsv: (amountPaise) => amountPaise / 100,
+    formatForCsv: (amountPaise) => amountPaise / PAISE_PER_RUPEE,
   }),
 };
 

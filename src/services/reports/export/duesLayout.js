@@ -1,5 +1,5 @@
+import { sumFields } from "../../../utils/collections";
 import { DUES_FIELDS, getCustomerDues } from "../customerDues";
-import { sumFields } from "../scope";
 import { column } from "./columns";
 import { MAX_PDF_ROW_COUNT } from "./pdf";
 

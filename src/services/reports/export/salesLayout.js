@@ -1,7 +1,7 @@
+import { sumFields } from "../../../utils/collections";
 import { countDays } from "../../../utils/dates";
 import { getSalesReport } from "../sales";
 import { readSalesDocuments } from "../salesDocuments";
-import { sumFields } from "../scope";
 import { column } from "./columns";
 import { MAX_PDF_ROW_COUNT } from "./pdf";
 

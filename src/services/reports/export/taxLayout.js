@@ -1,6 +1,6 @@
+import { sumFields } from "../../../utils/collections";
 import { STATE_NAMES } from "../../tax/stateNames";
 import { readSalesDocuments } from "../salesDocuments";
-import { sumFields } from "../scope";
 import { getTaxReport, TAX_FIELDS } from "../taxReport";
 import { column } from "./columns";
 import { MAX_PDF_ROW_COUNT } from "./pdf";

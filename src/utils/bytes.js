@@ -1,0 +1,10 @@
+/** Joins arrays of bytes into one Uint8Array. */
+export const concatenateBytes = (parts) => {
+  const bytes = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+};
