@@ -5,8 +5,15 @@ import { useAccountName, useJournalAccounts } from "../../hooks/accounts";
 import { createPeriod, CUSTOM_PERIOD_NAME } from "../../hooks/period";
 import { useToday } from "../../hooks/services";
 import { PERIOD_NAMES } from "../../utils/periods";
-import StoreFilterChip from "../reports/StoreFilterChip";
-import { AmountRow, Card, ChipRow, PeriodChip, Screen, SelectChip } from "../shared";
+import {
+  AmountRow,
+  Card,
+  ChipRow,
+  PeriodChip,
+  Screen,
+  SelectChip,
+  StoreFilterChip,
+} from "../shared";
 import { formatBalance } from "./formatBalance";
 import JournalList from "./JournalList";
 

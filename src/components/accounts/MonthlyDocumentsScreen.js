@@ -8,8 +8,15 @@ import { useToday } from "../../hooks/services";
 import { translateName } from "../../locales/translateName";
 import { spacing } from "../../styles/theme";
 import { formatPaiseCompact } from "../../utils/money";
-import StoreFilterChip from "../reports/StoreFilterChip";
-import { AmountRow, Button, Card, EmptyState, ProgressBar, Screen } from "../shared";
+import {
+  AmountRow,
+  Button,
+  Card,
+  EmptyState,
+  ProgressBar,
+  Screen,
+  StoreFilterChip,
+} from "../shared";
 import CardList from "./CardList";
 import { MonthStepper } from "./DateSteppers";
 import { describeDocument, EXPENSE_APPEARANCE, TRANSFER_APPEARANCE } from "./describeDocument";

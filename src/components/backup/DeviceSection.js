@@ -4,8 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useDevices, useRenameDevice } from "../../hooks/sync";
 import { getBusinessDate } from "../../utils/dates";
-import FormSheet from "../settings/FormSheet";
-import { Badge, FormTextField, ListCard, ListRow, SectionTitle } from "../shared";
+import { Badge, FormSheet, FormTextField, ListCard, ListRow, SectionTitle } from "../shared";
 
 const RenameSheet = ({ device, onClose }) => {
   const { t } = useTranslation();

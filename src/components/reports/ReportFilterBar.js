@@ -3,8 +3,7 @@ import { useTranslation } from "react-i18next";
 import { CUSTOM_PERIOD_NAME } from "../../hooks/period";
 import { useToday } from "../../hooks/services";
 import { PERIOD_NAMES } from "../../utils/periods";
-import { ChipRow, DateChip, PeriodChip } from "../shared";
-import StoreFilterChip from "./StoreFilterChip";
+import { ChipRow, DateChip, PeriodChip, StoreFilterChip } from "../shared";
 
 const BOUNDED_PERIOD_NAMES = PERIOD_NAMES.filter((periodName) => periodName !== "allTime");
 

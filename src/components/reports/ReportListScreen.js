@@ -1,11 +1,10 @@
 import { useTranslation } from "react-i18next";
 
 import { useReportFilter, useReportOverview } from "../../hooks/reports";
-import { ListCard, ListRow, QueryState, Screen, SectionTitle } from "../shared";
+import { ListCard, ListRow, QueryState, Screen, SectionTitle, StoreFilterChip } from "../shared";
 import ProfitCard from "./ProfitCard";
 import ReportFilterBar from "./ReportFilterBar";
 import { REPORT_TYPES } from "./reportTypes";
-import StoreFilterChip from "./StoreFilterChip";
 
 const OWNER_REPORT_NAMES = ["sales", "profitAndLoss", "customerDues"];
 const ACCOUNTANT_REPORT_NAMES = ["tax", "balanceSheet", "trialBalance"];

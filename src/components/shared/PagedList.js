@@ -7,7 +7,7 @@ import QueryState from "./QueryState";
 import { OVERLAY_CLEARANCE } from "./Screen";
 
 // FlashList anchors the visible row by default, which hides a new first row above the viewport.
-const NO_SCROLL_ANCHOR = { disabled: true };
+export const NO_SCROLL_ANCHOR = { disabled: true };
 
 const getRowId = (row) => row.id;
 

@@ -5,7 +5,7 @@ import { getCatalog, getListPrice } from "../../../src/services/catalog/getCatal
 import { verifyPin } from "../../../src/services/staff/pins";
 import { verifyRecoveryCode } from "../../../src/services/staff/recoveryCode";
 import { createStaff, listStaff } from "../../../src/services/staff/staff";
-import { addSecondStore, createSampleOrder } from "../../support/builders";
+import { addSecondStore, createSampleOrder, readBalance } from "../../support/builders";
 import { createTestBusiness, SELLER_GSTIN } from "../../support/createTestBusiness";
 import { openSettings } from "./openSettings";
 
@@ -206,5 +206,16 @@ describe("Check my books", () => {
     const app = await openSettings("Check my books", { business });
     await app.tap("Rebuild totals");
     expect(await screen.findByText("Your books are in order")).toBeOnTheScreen();
+  });
+});
+
+describe("starting balances", () => {
+  it("should post the starting bank balance", async () => {
+    const app = await openSettings("Starting cash and bank");
+    await app.tap("Bank");
+    await app.fill("Starting bank balance", "1,50,000");
+    await app.tap("Save");
+    await screen.findByText("₹1,50,000");
+    expect(await readBalance(app.business, "bank")).toBe(15000000);
   });
 });

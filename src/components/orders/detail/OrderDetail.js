@@ -8,7 +8,7 @@ import { PERMISSIONS } from "../../../services/permissions";
 import { spacing } from "../../../styles/theme";
 import InvoiceActions from "../../invoices/InvoiceActions";
 import NotifyCustomerButton from "../../invoices/NotifyCustomerButton";
-import { IconButton, Screen } from "../../shared";
+import { IconButton, NO_SCROLL_ANCHOR, Screen } from "../../shared";
 import { ORDER_DIALOGS } from "../dialogs";
 import BalanceCard from "./BalanceCard";
 import GarmentCard from "./GarmentCard";
@@ -17,8 +17,6 @@ import OrderLinks from "./OrderLinks";
 import OrderNotices from "./OrderNotices";
 import ProgressCard from "./ProgressCard";
 import { useOrderCommands } from "./useOrderCommands";
-
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 const getTagCode = (garment) => garment.tagCode;
 

@@ -2,8 +2,7 @@ import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useRemoveExpenseCategory, useSaveExpenseCategory } from "../../../hooks/catalog";
-import { FormTextField } from "../../shared";
-import FormSheet from "../FormSheet";
+import { FormSheet, FormTextField } from "../../shared";
 import RemoveButton from "../RemoveButton";
 
 const ExpenseCategorySheet = ({ category, onClose }) => {

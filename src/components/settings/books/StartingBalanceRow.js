@@ -5,8 +5,7 @@ import { useTranslation } from "react-i18next";
 import { useSetStartingBalance } from "../../../hooks/business";
 import { PAYMENT_METHOD_ICONS } from "../../../styles/theme";
 import { formatPaiseCompact, formatPaiseForInput, parseRupees } from "../../../utils/money";
-import { FormAmountField, ListRow } from "../../shared";
-import FormSheet from "../FormSheet";
+import { FormAmountField, FormSheet, ListRow } from "../../shared";
 
 const StartingBalanceSheet = ({ account, storeId, name, amountPaise, onClose }) => {
   const { t } = useTranslation();

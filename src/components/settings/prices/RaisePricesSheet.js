@@ -7,8 +7,7 @@ import { translateName } from "../../../locales/translateName";
 import { calculateRaisedPrice, ROUNDING_STEPS_PAISE } from "../../../services/catalog/prices";
 import { parsePercent } from "../../../utils/decimal";
 import { formatPaiseCompact } from "../../../utils/money";
-import { AmountRow, Card, FormChoiceChips, FormNumberField } from "../../shared";
-import FormSheet from "../FormSheet";
+import { AmountRow, Card, FormChoiceChips, FormNumberField, FormSheet } from "../../shared";
 
 const EXAMPLE_COUNT = 3;
 

@@ -3,8 +3,7 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import NewPinPad from "../../auth/NewPinPad";
-import { Sheet } from "../../shared";
-import PickerField from "../../shared/PickerField";
+import { PickerField, Sheet } from "../../shared";
 
 /** Takes a new PIN on the keypad. The form value stays "" while the stored PIN is kept. */
 const FormPinField = ({ control, name, hasStoredPin }) => {

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useStores } from "../../hooks/stores";
-import { SelectChip } from "../shared";
+import SelectChip from "./SelectChip";
 
 /** `value` is a store's id, or null for all stores. A business with one store gets no chip. */
 const StoreFilterChip = ({ value, onChange }) => {

@@ -2,9 +2,11 @@ import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useFormSubmit } from "../../hooks/forms";
-import { Button, FormErrorBanner, Sheet } from "../shared";
+import Button from "./Button";
+import { FormErrorBanner } from "./FormFields";
+import Sheet from "./Sheet";
 
-/** A short settings form in a sheet that closes once `onSave(values)` resolves. */
+/** A short form in a sheet that closes once `onSave(values)` resolves. */
 const FormSheet = ({ form, onSave, saveLabel, fieldNames, onClose, ...sheetProps }) => {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });

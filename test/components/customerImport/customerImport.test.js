@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { readBalance } from "../../support/builders";
-import { openSettings } from "./openSettings";
+import { openSettings } from "../settings/openSettings";
 
 const FILE_TEXT =
   "Name,Phone,Dues\nMeera Nair,9000000001,500\nMrs Rao,9876543210,70\nImran,9.87654E+09,";
@@ -47,16 +47,5 @@ describe("customer export", () => {
         { mimeType: "text/csv", file: { fileName: "Customers 2027-01-07.csv" } },
       ]),
     );
-  });
-});
-
-describe("starting balances", () => {
-  it("should post the starting bank balance", async () => {
-    const app = await openSettings("Starting cash and bank");
-    await app.tap("Bank");
-    await app.fill("Starting bank balance", "1,50,000");
-    await app.tap("Save");
-    await screen.findByText("₹1,50,000");
-    expect(await readBalance(app.business, "bank")).toBe(15000000);
   });
 });
