@@ -5,7 +5,6 @@ export const palette = {
     100: "#ccfbf1",
     200: "#99f6e4",
     300: "#5eead4",
-    500: "#14b8a6",
     600: "#0d9488",
     700: "#0f766e",
     800: "#115e59",
@@ -104,7 +103,7 @@ export const PAYMENT_METHOD_ICONS = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32, huge: 48 };
 
-export const radii = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, pill: 9999 };
+export const radii = { sm: 8, md: 12, lg: 16, xxl: 24, pill: 9999 };
 
 /** Minimum width and height of a control, in dp. */
 export const TOUCH_TARGET = 48;

@@ -8,10 +8,10 @@ import { Button, FormErrorBanner, Screen } from "../shared";
 import RemoveButton from "./RemoveButton";
 
 /**
- * A settings form that closes once `onSave(values)` resolves. `fieldNames` is that of
- * `useFormSubmit`; `removal` holds the props of `RemoveButton`.
+ * A settings form that closes once `onSave(values)` resolves. `removal` holds the props of
+ * `RemoveButton`.
  */
-const FormScreen = ({ title, form, onSave, saveLabel, fieldNames, removal, children }) => {
+const FormScreen = ({ title, form, onSave, saveLabel, removal, children }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmSuccess = useSuccessFeedback();
@@ -27,7 +27,7 @@ const FormScreen = ({ title, form, onSave, saveLabel, fieldNames, removal, child
     confirmSuccess(t("common.saved"));
     closeScreen();
   };
-  const submitForm = useFormSubmit(form, saveValues, fieldNames);
+  const submitForm = useFormSubmit(form, saveValues);
 
   const footer = (
     <>

@@ -77,8 +77,8 @@ export const FormChoiceChips = (props) => <FormInput component={ChoiceChips} {..
 export const FormSwitchRow = (props) => <FormInput component={SwitchRow} {...props} />;
 
 /** Shows the submit error that `useFormSubmit` could not assign to a field. */
-export const FormErrorBanner = ({ control, onRetry }) => {
+export const FormErrorBanner = ({ control }) => {
   const { errors } = useFormState({ control });
 
-  return <ErrorBanner message={errors.root?.submit?.message} onRetry={onRetry} />;
+  return <ErrorBanner message={errors.root?.submit?.message} />;
 };

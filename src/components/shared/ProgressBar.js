@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii } from "../../styles/theme";
 
 /** `progress` runs from 0 to 1. */
-const ProgressBar = ({ progress, label, color = colors.primaryAccent }) => {
+const ProgressBar = ({ progress, label }) => {
   const percent = Math.round(Math.min(Math.max(progress || 0, 0), 1) * 100);
 
   return (
@@ -16,7 +16,7 @@ const ProgressBar = ({ progress, label, color = colors.primaryAccent }) => {
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: color }]} />
+      <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
 };
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.border,
   },
-  fill: { height: "100%", borderRadius: radii.pill },
+  fill: { height: "100%", borderRadius: radii.pill, backgroundColor: colors.primaryAccent },
 });
 
 export default ProgressBar;

@@ -19,7 +19,6 @@ const Screen = ({
   overlay,
   isScrollable = true,
   isTab = leading === "home",
-  scrollRef,
   children,
 }) => {
   const insets = useSafeAreaInsets();
@@ -45,7 +44,6 @@ const Screen = ({
       <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
         {isScrollable ? (
           <ScrollView
-            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, Boolean(overlay) && styles.contentUnderOverlay]}
           >

@@ -11,7 +11,7 @@ import { validateAmount } from "../validation";
 import { getCustomerRow } from "./customerRows";
 
 /** Returns the order id of a customer's old dues. It is derived, so two devices post them once. */
-export const getOpeningBalanceId = (customerId, storeId) =>
+const getOpeningBalanceId = (customerId, storeId) =>
   deriveId("opening_balance", customerId, storeId);
 
 /** Returns the summary of a customer's old dues in the active store, or null. */

@@ -5,7 +5,7 @@ import { convertToSnakeCase } from "./columns";
 import { EDITABLE_TABLES } from "./tables";
 
 /** Appends one change log row for each of `rows`, under `transaction.transactionId`. */
-export const logRows = (transaction, tableName, rows) =>
+const logRows = (transaction, tableName, rows) =>
   transaction.run(
     `INSERT INTO change_log (transaction_id, table_name, payload, created_at)
      SELECT ?, ?, value, ? FROM json_each(?)`,

@@ -9,7 +9,7 @@ import {
   validateOptional,
 } from "../validation";
 
-export const MAX_LINE_COUNT = 200;
+const MAX_LINE_COUNT = 200;
 export const MAX_TAG_COUNT = 2000;
 
 /**

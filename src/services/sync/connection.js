@@ -7,7 +7,7 @@ import { forgetMarker } from "./marker";
 import { readSyncState } from "./syncState";
 
 const ACCOUNT_EMAIL_KEY = "driveAccountEmail";
-export const MAX_DISCONNECTED_LOG_ROW_COUNT = 20_000;
+const MAX_DISCONNECTED_LOG_ROW_COUNT = 20_000;
 
 /** Requires an owner, except on a phone without a business, where anyone may connect or restore. */
 export const requireOwnerIfSetUp = async (context) => {
