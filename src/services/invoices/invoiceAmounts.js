@@ -1,6 +1,7 @@
 import { sumBy } from "../../utils/collections";
 import { formatPercent } from "../../utils/decimal";
 import { formatPaise, formatPaiseWithoutSymbol } from "../../utils/money";
+import { getShownRoundOff } from "../payments/settlement";
 import { getInvoiceKind, getStateTaxName, isInterState } from "../tax/gst";
 import { lowerInitial } from "./invoiceLines";
 
@@ -91,11 +92,10 @@ const buildBalanceRow = ({ balancePaise, refundDuePaise }, t) => {
 const buildSettlementRows = ({ order, document, payments }, locale) => {
   const { t } = locale;
   const creditNoteNo = document.creditNote?.number;
-  // The refund due is the money received beyond the total; paying it undoes the rounding.
-  const hasRoundOff = order.roundOffPaise !== 0 && order.refundDuePaise === 0;
+  const roundOffPaise = getShownRoundOff(order);
   return [
     creditNoteNo && createRow(t("invoices.rows.creditNote", { creditNoteNo }), -order.totalPaise),
-    hasRoundOff && createRow(t("invoices.rows.roundOff"), -order.roundOffPaise),
+    roundOffPaise !== 0 && createRow(t("invoices.rows.roundOff"), -roundOffPaise),
     ...buildPaymentRows(payments, "payment", locale),
     ...buildPaymentRows(payments, "refund", locale),
     order.writtenOffPaise > 0 && createRow(t("invoices.rows.writtenOff"), order.writtenOffPaise),

@@ -2,6 +2,8 @@ import { createLocale } from "../../locales/documentText";
 import { sumBy } from "../../utils/collections";
 import { getBusinessDate } from "../../utils/dates";
 import { runRead } from "../database/runService";
+import { listOrderGarments } from "../garments/garmentRows";
+import { getPackedGarments } from "../garments/progress";
 import { getDateParameters } from "../orders/orderFilters";
 import { getOrderSummary } from "../orders/orderSummaries";
 import { PERMISSIONS } from "../permissions";
@@ -36,9 +38,18 @@ const buildDuesReminder = (orders, correspondents, { t, formatShortDate }) => {
   return { kind: "dues", message };
 };
 
-const buildPickupReminder = ({ kind, order }, correspondents, { t, formatShortDate }) => {
+const countPackedPieces = async (reader, orderId) =>
+  sumBy(getPackedGarments(await listOrderGarments(reader, orderId)), (garment) =>
+    garment.isBag ? garment.linePieceCount : 1,
+  );
+
+const buildPickupReminder = (
+  { kind, order, pieceCount },
+  correspondents,
+  { t, formatShortDate },
+) => {
   const { invoiceNo, balancePaise } = order;
-  const pieces = t("common.pieceCount", { count: order.pieceCount });
+  const pieces = t("common.pieceCount", { count: pieceCount });
   const date = formatShortDate(getBusinessDate(order.stageAt));
   const balanceLines = [
     t("invoices.messages.balance", { balancePaise }),
@@ -71,7 +82,8 @@ export const getOrderReminder = (context, { orderId, language }) =>
     if (order.status !== "open" || order.stage !== "packed") return null;
     const { unclaimedBeforeMs } = getDateParameters(reader.today);
     const kind = order.stageAt < unclaimedBeforeMs ? "unclaimed" : "ready";
-    return buildPickupReminder({ kind, order }, correspondents, locale);
+    const pieceCount = await countPackedPieces(reader, orderId);
+    return buildPickupReminder({ kind, order, pieceCount }, correspondents, locale);
   });
 
 /**

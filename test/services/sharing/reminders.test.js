@@ -32,6 +32,18 @@ describe("getOrderReminder", () => {
     ]);
   });
 
+  it("should count only the pieces that remain after a part delivery", async () => {
+    await packOrder(business, order);
+    await deliverGarments(business.owner, {
+      orderId: order.orderId,
+      tagCodes: [order.tagCodes[0]],
+    });
+
+    expect(getBody(await getReminder())[0]).toBe(
+      "Your order KL-MG-1 (1 piece) is ready to collect.",
+    );
+  });
+
   it("should still call an order ready 30 days after packing", async () => {
     await packOrder(business, order);
     business.clock.advance(30 * DAY_MS);
