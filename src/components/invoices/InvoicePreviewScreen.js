@@ -67,6 +67,14 @@ const InvoicePreviewScreen = ({ navigation, route }) => {
             {isWindowShort && <InvoiceActions {...selection} />}
             <InvoiceCard content={content} />
             {!isWindowShort && <InvoiceActions {...selection} />}
+            {Boolean(isNew) && (
+              <Button
+                variant="text"
+                icon="hanger"
+                label={t("invoices.preview.openOrder")}
+                onPress={() => navigation.replace("OrderDetail", { orderId })}
+              />
+            )}
             <OtherDocuments
               documents={content.otherDocuments}
               onOpen={(document) => navigation.push("InvoicePreview", { orderId, ...document })}

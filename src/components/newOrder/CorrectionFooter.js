@@ -9,13 +9,16 @@ import { useToday } from "../../hooks/services";
 import { useSuccessFeedback } from "../../hooks/successFeedback";
 import { convertToInvoiceInput } from "../../services/drafts/orderDraft";
 import { keepsInvoiceNumber } from "../../services/orders/invoiceRules";
-import { AmountRow, Card, ChipRow, ReasonDialog } from "../shared";
+import { ChipRow, ReasonDialog } from "../shared";
+import BuyerChangeNotice from "./BuyerChangeNotice";
+import CorrectionTotals from "./CorrectionTotals";
 import { DiscountChip } from "./TermChips";
 import TotalBar from "./TotalBar";
 
-const REASON_KEYS = ["quantity", "price", "garment", "discount", "customer"];
+const REASON_KEYS = ["quantity", "price", "garment", "discount"];
+const BUYER_REASON_KEYS = ["customer", "customerDetails"];
 
-const CorrectionFooter = ({ order }) => {
+const CorrectionFooter = ({ order, buyerChange }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirmSuccess = useSuccessFeedback();
@@ -27,7 +30,8 @@ const CorrectionFooter = ({ order }) => {
   const hasChanges = JSON.stringify(draft) !== JSON.stringify(editorStore.getInitialState().draft);
   const allowLeave = useDiscardGuard(hasChanges);
   const [isConfirming, setIsConfirming] = useState(false);
-  const { orderId, invoiceNo, paidPaise } = order;
+  const { orderId, invoiceNo } = order;
+  const reasonKeys = buyerChange ? [...BUYER_REASON_KEYS, ...REASON_KEYS] : REASON_KEYS;
 
   const saveCorrection = async (reason) => {
     await correctInvoice.mutateAsync({ ...convertToInvoiceInput(draft), orderId, reason });
@@ -43,7 +47,7 @@ const CorrectionFooter = ({ order }) => {
       </ChipRow>
       <TotalBar
         label={t("common.save")}
-        isDisabled={!hasChanges}
+        isDisabled={!hasChanges && !buyerChange}
         onPress={() => setIsConfirming(true)}
       />
       <ReasonDialog
@@ -54,22 +58,13 @@ const CorrectionFooter = ({ order }) => {
             ? "newOrder.correction.sameNumber"
             : "newOrder.correction.newNumber",
         )}
-        reasons={REASON_KEYS.map((key) => t(`newOrder.correction.reasons.${key}`))}
+        reasons={reasonKeys.map((key) => t(`newOrder.correction.reasons.${key}`))}
         confirmLabel={t("newOrder.correction.confirm")}
         onConfirm={saveCorrection}
         onClose={() => setIsConfirming(false)}
       >
-        <Card isCompact>
-          <AmountRow label={t("newOrder.correction.oldTotal")} amountPaise={order.totalPaise} />
-          <AmountRow
-            label={t("newOrder.correction.newTotal")}
-            amountPaise={totalPaise}
-            emphasis="strong"
-          />
-          {paidPaise > 0 && (
-            <AmountRow label={t("newOrder.correction.paid")} amountPaise={paidPaise} />
-          )}
-        </Card>
+        {buyerChange && <BuyerChangeNotice {...buyerChange} />}
+        <CorrectionTotals order={order} totalPaise={totalPaise} />
       </ReasonDialog>
     </>
   );

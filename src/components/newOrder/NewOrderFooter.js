@@ -35,7 +35,7 @@ const OrderShortcuts = () => {
     );
   }
   return (
-    <ChipRow>
+    <ChipRow isWrapping>
       <DueDateChip />
       <DiscountChip />
       <AdvanceChip />

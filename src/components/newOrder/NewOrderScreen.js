@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { createEditorStore, OrderEditorContext } from "../../context/OrderEditorContext";
 import { useDraftAutosave, useNewOrderSetup } from "../../hooks/orderEditor";
+import { useStoreSwitcher } from "../../hooks/session";
 import { EMPTY_DRAFT } from "../../services/drafts/orderDraft";
 import { QueryScreen, useToast } from "../shared";
 import NewOrderFooter from "./NewOrderFooter";
@@ -13,6 +14,7 @@ import OrderNote from "./OrderNote";
 const NewOrderEditor = ({ catalog, terms, storedDraft, request }) => {
   const { t } = useTranslation();
   const { showErrorToast } = useToast();
+  const { activeStore, stores } = useStoreSwitcher();
   const [editorStore] = useState(() =>
     createEditorStore({ draft: storedDraft ?? EMPTY_DRAFT, terms }),
   );
@@ -27,6 +29,7 @@ const NewOrderEditor = ({ catalog, terms, storedDraft, request }) => {
     <OrderEditorContext value={editorStore}>
       <OrderEditor
         title={t("newOrder.title")}
+        subtitle={stores.length > 1 ? activeStore?.name : undefined}
         notice={<NewOrderStart {...request} />}
         catalog={catalog}
         footer={<NewOrderFooter />}

@@ -4,12 +4,12 @@ import { StyleSheet } from "react-native";
 import { suggestTenderedAmounts } from "../../services/payments/paymentPreview";
 import { spacing } from "../../styles/theme";
 import { formatPaiseCompact, formatPaiseForInput, parseRupees } from "../../utils/money";
-import { AmountRow, Card, Chip, ChipRow, FormAmountField, FormSwitchRow } from "../shared";
+import { Card, Chip, ChipRow, FormAmountField, FormSwitchRow } from "../shared";
 
 /** `preview` is the result of `previewPayment`. */
 const CashCard = ({ form, preview }) => {
   const { t } = useTranslation();
-  const { receivedPaise, roundedPaise, changePaise } = preview;
+  const { receivedPaise, roundedPaise } = preview;
   const suggestedAmounts = suggestTenderedAmounts(receivedPaise);
 
   const validateTendered = (text) =>
@@ -47,14 +47,6 @@ const CashCard = ({ form, preview }) => {
             />
           ))}
         </ChipRow>
-      )}
-      {changePaise > 0 && (
-        <AmountRow
-          label={t("payments.cash.change")}
-          amountPaise={changePaise}
-          emphasis="highlight"
-          tone="success"
-        />
       )}
     </Card>
   );

@@ -7,7 +7,7 @@ import { useRecordPayment } from "../../hooks/payments";
 import { useSuccessFeedback } from "../../hooks/successFeedback";
 import { previewPayment } from "../../services/payments/paymentPreview";
 import { formatPaiseAsDecimal, parseRupees } from "../../utils/money";
-import { Banner, Button, FormErrorBanner, PaymentMethodPicker, Screen } from "../shared";
+import { AmountRow, Banner, Button, FormErrorBanner, PaymentMethodPicker, Screen } from "../shared";
 import CashCard from "./CashCard";
 import PaymentAmountCard from "./PaymentAmountCard";
 import PaymentShares from "./PaymentShares";
@@ -49,6 +49,14 @@ const PaymentForm = ({ due, target, screenProps, notices, secondaryAction, onSub
   const footer = (
     <>
       <FormErrorBanner control={control} />
+      {changePaise > 0 && (
+        <AmountRow
+          label={t("payments.cash.change")}
+          amountPaise={changePaise}
+          emphasis="highlight"
+          tone="success"
+        />
+      )}
       <Button
         icon="check"
         label={t(target.deliverTagCodes ? "payments.recordAndDeliver" : "payments.record", {

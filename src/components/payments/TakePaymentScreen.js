@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePaymentDue } from "../../hooks/payments";
+import OtherStoreBanner from "../orders/OtherStoreBanner";
 import { Banner, EmptyState, QueryState, Screen } from "../shared";
 import DeliverUnpaidButton from "./DeliverUnpaidButton";
 import PaymentForm from "./PaymentForm";
@@ -22,10 +23,10 @@ const PaymentNotices = ({ due, deliverTagCodes }) => {
         />
       )}
       {otherStoreDues.map(({ storeId, ...storeDue }) => (
-        <Banner
+        <OtherStoreBanner
           key={storeId}
+          storeId={storeId}
           tone="warning"
-          icon="store-outline"
           message={t("payments.owedInOtherStore", storeDue)}
         />
       ))}

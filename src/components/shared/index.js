@@ -39,6 +39,7 @@ export { default as QrCode } from "./QrCode";
 export { default as QueryScreen } from "./QueryScreen";
 export { default as QueryState } from "./QueryState";
 export { default as ReasonDialog } from "./ReasonDialog";
+export { default as ReasonField } from "./ReasonField";
 export { default as Row } from "./Row";
 export { default as Screen } from "./Screen";
 export { default as SearchField } from "./SearchField";

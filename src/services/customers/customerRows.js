@@ -1,3 +1,4 @@
+import { updateRow } from "../database/rows";
 import { RuleError } from "../RuleError";
 import {
   validateChoice,
@@ -61,3 +62,7 @@ export const findCustomerRowByPhone = (reader, phone) =>
      WHERE phone = ? AND ${CUSTOMER_IS_VISIBLE}`,
     [phone],
   );
+
+/** Archives or restores a customer. Either undoes a deletion that was made on another device. */
+export const setArchivedState = (transaction, customerId, isArchived) =>
+  updateRow(transaction, "customers", customerId, { isArchived, deletedAt: null });

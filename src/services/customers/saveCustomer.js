@@ -3,7 +3,12 @@ import { insertRow, updateRow } from "../database/rows";
 import { runWrite } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
-import { findCustomerRowByPhone, getCustomerRow, validateCustomer } from "./customerRows";
+import {
+  findCustomerRowByPhone,
+  getCustomerRow,
+  setArchivedState,
+  validateCustomer,
+} from "./customerRows";
 
 const requireUnusedPhone = async (reader, phone) => {
   const existing = await findCustomerRowByPhone(reader, phone);
@@ -41,7 +46,7 @@ export const updateCustomer = (context, input) =>
 export const setCustomerArchived = (context, { customerId, isArchived }) =>
   runWrite(context, PERMISSIONS.serveCustomers, async (transaction) => {
     const { id } = await getCustomerRow(transaction, customerId);
-    return updateRow(transaction, "customers", id, { isArchived, deletedAt: null });
+    return setArchivedState(transaction, id, isArchived);
   });
 
 /** Deletes a customer; throws CUSTOMER_HAS_ORDERS if they have any, cancelled ones included. */

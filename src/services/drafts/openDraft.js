@@ -86,23 +86,20 @@ export const getNewOrderSetup = (context) =>
 /**
  * Returns an issued invoice as a draft, with its tags, stages and photos.
  * @param {{ orderId: string }} input
- * @returns {Promise<{ order: object, terms: object, draft: object }>} `order` is the summary, and
- *   `terms` are those of the invoice.
+ * @returns {Promise<{ order: object, invoice: object, terms: object, draft: object }>} `order` is
+ *   the summary, `invoice` the `invoices` row, and `terms` are those of the invoice.
  */
 export const getCorrectionSetup = (context, { orderId }) =>
   runRead(context, PERMISSIONS.serveCustomers, async (reader) => {
     const order = await getEditableOrder(reader, orderId);
     const { revisionId, customerId, isExpress } = order;
-    const { discountPaise } = await reader.get(
-      "SELECT discount_paise FROM invoices WHERE revision_id = ?",
-      [revisionId],
-    );
+    const invoice = await reader.get("SELECT * FROM invoices WHERE revision_id = ?", [revisionId]);
     const garments = await selectGarments(reader, orderId);
     const draft = {
       ...EMPTY_DRAFT,
       customerId,
       isExpress,
-      discountPaise,
+      discountPaise: invoice.discountPaise,
       lines: (await listGarmentLines(reader, revisionId)).map(convertToDraftLine),
       photos: await reader.all(
         "SELECT id, tag_code FROM garment_photos WHERE order_id = ? AND deleted_at IS NULL",
@@ -110,5 +107,5 @@ export const getCorrectionSetup = (context, { orderId }) =>
       ),
       savedStages: Object.fromEntries(garments.map(({ tagCode, stage }) => [tagCode, stage])),
     };
-    return { order, draft, terms: await getInvoicedTerms(reader, revisionId) };
+    return { order, invoice, draft, terms: await getInvoicedTerms(reader, revisionId) };
   });

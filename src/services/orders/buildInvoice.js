@@ -2,10 +2,11 @@ import { sumBy } from "../../utils/collections";
 import { BASIS_POINTS_PER_WHOLE, THOUSANDTHS_PER_UNIT } from "../../utils/decimal";
 import { allocatePaise } from "../../utils/money";
 import { getCustomerRow } from "../customers/customerRows";
-import { getPlaceOfSupply, splitLineTaxes } from "../tax/gst";
+import { splitLineTaxes } from "../tax/gst";
 import { validateAmount, validateInteger } from "../validation";
 import { assignTagCodes } from "./assignTagCodes";
 import { EXPRESS_SERVICE } from "./expressService";
+import { buildBuyerColumns } from "./invoiceBuyer";
 import { validateDiscount } from "./invoiceRules";
 import { calculateLineAmount, calculateOrderTotals } from "./invoiceTotals";
 import { resolveOrderLines } from "./orderLines";
@@ -64,8 +65,9 @@ const calculateBelowListAmount = (line) =>
  * Validates and prices an order's input. Writes nothing.
  * @param {{ orderId: string, input: object, terms: object, invoicedLines?: object[] }} order
  *   `terms` holds the invoice's seller details and rates; see `invoiceTerms.js`.
- * @returns {Promise<{ invoice: object, lines: object[], assignedCodes: Map<string, string> }>}
- *   An `invoices` row without number and date, and its `order_lines` rows without `revisionId`.
+ * @returns {Promise<{ invoice: object, lines: object[], assignedCodes: Map<string, string>,
+ *   customer: object }>} An `invoices` row without number and date, and its `order_lines` rows
+ *   without `revisionId`.
  */
 export const buildInvoice = async (reader, { orderId, input, terms, invoicedLines = [] }) => {
   const customer = await getCustomerRow(reader, input.customerId);
@@ -83,13 +85,8 @@ export const buildInvoice = async (reader, { orderId, input, terms, invoicedLine
     ...rates,
     ...totals,
     orderId,
-    customerId: customer.id,
-    buyerName: customer.name,
-    buyerPhone: customer.phone,
-    buyerAddress: customer.address,
-    buyerGstin: customer.gstin,
-    placeOfSupply: getPlaceOfSupply({ sellerGstin: terms.sellerGstin, buyerGstin: customer.gstin }),
+    ...buildBuyerColumns(customer, terms.sellerGstin),
     belowListPaise: sumBy(lines, calculateBelowListAmount),
   };
-  return { invoice, lines: allocateToLines(lines, invoice), assignedCodes };
+  return { invoice, lines: allocateToLines(lines, invoice), assignedCodes, customer };
 };

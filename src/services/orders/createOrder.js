@@ -1,3 +1,4 @@
+import { setArchivedState } from "../customers/customerRows";
 import { createId } from "../database/ids";
 import { insertRow } from "../database/rows";
 import { runWrite } from "../database/runService";
@@ -21,7 +22,7 @@ const recordAdvance = async (transaction, invoice, input) => {
 
 /**
  * Saves an order in the active store with its invoice, tags, photos, advance and postings, and
- * clears the draft, all in one transaction.
+ * clears the draft, all in one transaction. An archived customer becomes active again.
  * @param {object} input
  * @param {string} input.customerId
  * @param {import("./orderLines").OrderLineInput[]} input.lines
@@ -57,6 +58,7 @@ export const createOrder = (context, input) =>
     await insertOrderItems(transaction, invoice, { ...built, photos: input.photos ?? [] });
     if (input.advance) await recordAdvance(transaction, invoice, input);
 
+    if (built.customer.isArchived) await setArchivedState(transaction, built.customer.id, false);
     await transaction.run("DELETE FROM order_draft");
     return refreshOrderSummary(transaction, orderId);
   });

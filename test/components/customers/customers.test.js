@@ -59,7 +59,7 @@ describe("CustomerFormScreen", () => {
 describe("CustomerDetailScreen", () => {
   it("should repeat the last order in 4 taps from Home", async () => {
     await createSampleOrder(business);
-    const app = await openCustomers(["Anita Rao", "Repeat last order", "Save order"]);
+    const app = await openCustomers(["Anita Rao", "Repeat order", "Save order"]);
     await screen.findAllByText(/KL-MG-2/);
 
     expect(app.taps.count).toBe(4);

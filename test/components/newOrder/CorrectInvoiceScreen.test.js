@@ -1,9 +1,21 @@
 import { screen } from "@testing-library/react-native";
 
-import { createCustomer } from "../../../src/services/customers/saveCustomer";
+import { createCustomer, updateCustomer } from "../../../src/services/customers/saveCustomer";
+import { writeOffBalance } from "../../../src/services/payments/amendPayments";
 import { formatTagCode } from "../../../src/utils/tagCodes";
-import { createSampleOrder, packOrder, readGarments, readSummary } from "../../support/builders";
-import { createTestBusiness } from "../../support/createTestBusiness";
+import {
+  createSampleOrder,
+  packOrder,
+  payOrder,
+  readGarments,
+  readSummary,
+  selectRows,
+} from "../../support/builders";
+import {
+  createTestBusiness,
+  OTHER_STATE_BUYER_GSTIN,
+  SELLER_GSTIN,
+} from "../../support/createTestBusiness";
 import { renderApp } from "../../support/renderApp";
 import { tapEach } from "./orderEntry";
 
@@ -11,7 +23,7 @@ let business;
 let order;
 
 beforeEach(async () => {
-  business = await createTestBusiness();
+  business = await createTestBusiness({ gstin: SELLER_GSTIN });
   order = await createSampleOrder(business);
 });
 
@@ -79,6 +91,52 @@ describe("Correct invoice", () => {
     await tapEach(app, ["Increase Shirt", "Save"]);
 
     expect(await screen.findByText(/a credit note and a new invoice number/)).toBeOnTheScreen();
+  });
+
+  it("should show the refund that the correction will leave", async () => {
+    await payOrder(business, order, 21240);
+    const app = await openCorrection();
+
+    await tapEach(app, ["Decrease Shirt", "Remove 1", "Save"]);
+
+    expect(await screen.findByText("Refund due")).toBeOnTheScreen();
+    expect(screen.getByText("₹118.00")).toBeOnTheScreen();
+  });
+
+  it("should warn that a write-off will be undone", async () => {
+    await writeOffBalance(business.owner, { orderId: order.orderId, reason: "Moved away" });
+    const app = await openCorrection();
+
+    await tapEach(app, ["Increase Shirt", "Save"]);
+
+    expect(await screen.findByText(/write-off of ₹212\.40 will be undone/)).toBeOnTheScreen();
+  });
+
+  describe("after the customer gave a GSTIN of another state", () => {
+    beforeEach(() =>
+      updateCustomer(business.owner, {
+        ...business.customer,
+        customerId: business.customer.id,
+        gstin: OTHER_STATE_BUYER_GSTIN,
+      }),
+    );
+
+    it("should announce the change to IGST", async () => {
+      await openCorrection();
+
+      expect(await screen.findByText(/IGST replaces CGST and SGST/)).toBeOnTheScreen();
+    });
+
+    it("should reissue the invoice without any other edit", async () => {
+      const app = await openCorrection();
+
+      await tapEach(app, ["Save", "Details changed", "Save correction"]);
+      await waitForCorrection();
+
+      expect(
+        await selectRows(business, "SELECT buyer_gstin, place_of_supply FROM current_invoices"),
+      ).toEqual([{ buyerGstin: "27CCCCC2222C1Z8", placeOfSupply: "27" }]);
+    });
   });
 
   it("should ask before leaving with changes", async () => {

@@ -206,6 +206,15 @@ describe("New order", () => {
     });
   });
 
+  it("should open the order from the invoice that was just saved", async () => {
+    const app = await startOrder(["Shirt"]);
+    await saveOrder(app);
+
+    await app.tap("Open or correct this order");
+
+    expect(await screen.findByText("0 of 1 washed")).toBeOnTheScreen();
+  });
+
   it("should keep the order on screen after a failed save, and save it on the next tap", async () => {
     let isDiskFull = false;
     const sqlite = interceptStatements(createNodeSqlite(), (sql) => {

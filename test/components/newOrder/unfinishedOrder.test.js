@@ -53,7 +53,7 @@ describe("an unfinished order", () => {
     const business = await createTestBusiness();
     await createSampleOrder(business);
     const app = await startOrder(["Saree", "Close", "Keep for later"], business);
-    await tapEach(app, ["Customers", "Anita Rao", "Repeat last order"]);
+    await tapEach(app, ["Customers", "Anita Rao", "Repeat order"]);
     await screen.findByText("Discard the unfinished order for Anita Rao?");
 
     await app.tap("Discard");

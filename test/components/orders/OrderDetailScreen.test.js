@@ -1,6 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
+import { deliverGarments } from "../../../src/services/garments/deliverGarments";
+import { updateStaff } from "../../../src/services/staff/staff";
 import {
+  addSecondStore,
   buildLine,
   createSampleOrder,
   packOrder,
@@ -143,6 +146,38 @@ describe("OrderDetailScreen", () => {
     expect(screen.getByText("Nothing due")).toBeOnTheScreen();
   });
 
+  it("should let the owner switch to the order's store and take its payment", async () => {
+    const app = await openOrder(
+      await createSampleOrder(business, {}, await addSecondStore(business)),
+    );
+
+    await app.tap("Switch store");
+
+    expect(await screen.findByRole("button", { name: "Take payment" })).toBeOnTheScreen();
+  });
+
+  it("should offer no switch to counter staff who work in one store", async () => {
+    const { staffId, storeId } = business.counter;
+    await updateStaff(business.owner, { staffId, name: "Pooja", role: "counter", storeId });
+    await openOrder(
+      await createSampleOrder(business, {}, await addSecondStore(business)),
+      "counter",
+    );
+
+    await screen.findByText(/belongs to Indiranagar/);
+    expect(screen.queryByText("Switch store")).not.toBeOnTheScreen();
+  });
+
+  it("should show the note of a delivered order", async () => {
+    const order = await createSampleOrder(business, { note: "Will pay on Friday" });
+    await packOrder(business, order);
+    await deliverGarments(business.owner, order);
+
+    await openOrder(order);
+
+    expect(await screen.findByText("Will pay on Friday")).toBeOnTheScreen();
+  });
+
   it("should open the invoice for correction", async () => {
     await openMenuItem("Correct invoice");
 
@@ -154,7 +189,7 @@ describe("OrderDetailScreen", () => {
 
     await app.pickDate("2027-01-12");
 
-    expect(await screen.findByText("Anita Rao · Due Tue, 12 Jan")).toBeOnTheScreen();
+    expect(await screen.findByText("Due Tue, 12 Jan · Anita Rao")).toBeOnTheScreen();
   });
 
   it("should let counter staff change the note", async () => {

@@ -1,5 +1,6 @@
 import { updateBusiness } from "../../../src/services/business/updateBusiness";
-import { createCustomer } from "../../../src/services/customers/saveCustomer";
+import { getCustomer } from "../../../src/services/customers/readCustomers";
+import { createCustomer, setCustomerArchived } from "../../../src/services/customers/saveCustomer";
 import {
   addSecondStore,
   buildLine,
@@ -23,6 +24,15 @@ const createOrderOf = (line, overrides) =>
   createSampleOrder(business, { lines: [buildLine(business, line)], ...overrides });
 
 describe("createOrder", () => {
+  it("should bring an archived customer back to the list", async () => {
+    const customerId = business.customer.id;
+    await setCustomerArchived(business.owner, { customerId, isArchived: true });
+
+    await createSampleOrder(business);
+
+    expect((await getCustomer(business.owner, { customerId })).isArchived).toBe(false);
+  });
+
   describe("postings", () => {
     it("should debit Receivables and credit Sales and Tax payable", async () => {
       await createSampleOrder(business);

@@ -1,25 +1,15 @@
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../hooks/format";
+import { getShownRoundOff } from "../../../services/payments/settlement";
 import { AmountRow, Card } from "../../shared";
+import ClosingBalanceRow from "../ClosingBalanceRow";
 import { formatPaymentName } from "../paymentNames";
-
-const getClosingRow = ({ balancePaise, refundDuePaise }) => {
-  if (refundDuePaise > 0) {
-    return { labelKey: "common.refundDue", amountPaise: refundDuePaise, tone: "warning" };
-  }
-  if (balancePaise > 0) {
-    return { labelKey: "common.balanceDue", amountPaise: balancePaise, tone: "coral" };
-  }
-  return { labelKey: "orders.payments.nothingDue", amountPaise: 0, tone: "success" };
-};
 
 const BalanceCard = ({ order, onOpenPayments }) => {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
-  const { labelKey, ...closingRow } = getClosingRow(order);
-  // A refund gives back the money received and undoes the rounding.
-  const isRoundOffShown = order.roundOffPaise !== 0 && order.refundDuePaise === 0;
+  const roundOffPaise = getShownRoundOff(order);
 
   return (
     <Card isCompact onPress={order.payments.length > 0 ? onOpenPayments : undefined}>
@@ -34,10 +24,10 @@ const BalanceCard = ({ order, onOpenPayments }) => {
           amountPaise={payment.balanceChangePaise}
         />
       ))}
-      {isRoundOffShown && (
-        <AmountRow label={t("orders.payments.roundOff")} amountPaise={-order.roundOffPaise} />
+      {roundOffPaise !== 0 && (
+        <AmountRow label={t("orders.payments.roundOff")} amountPaise={-roundOffPaise} />
       )}
-      <AmountRow emphasis="strong" label={t(labelKey)} {...closingRow} />
+      <ClosingBalanceRow {...order} />
     </Card>
   );
 };

@@ -17,7 +17,7 @@ const GarmentCard = ({ garment, actions, isScanned, onPress, onMarkStage, onDeli
 
   return (
     <Card isCompact isSelected={isScanned} style={styles.card}>
-      <Row gap={spacing.sm}>
+      <Row gap={spacing.xs}>
         <Touchable isSelected={isScanned} onPress={() => onPress()} style={styles.summary}>
           <Row gap={0}>
             <Text variant="bodyStrong" numberOfLines={2} style={styles.title}>
@@ -25,7 +25,7 @@ const GarmentCard = ({ garment, actions, isScanned, onPress, onMarkStage, onDeli
             </Text>
             <Icon name="chevron-right" size={18} tone="muted" />
           </Row>
-          <Row gap={spacing.sm} style={styles.details}>
+          <Row gap={spacing.xs} style={styles.details}>
             <StageBadge stage={garment.stage} />
             <Text variant="caption" tone="secondary">
               {formatTagCode(garment.tagCode)}

@@ -4,6 +4,7 @@ import { useFormat } from "../../../hooks/format";
 import { useToday } from "../../../hooks/services";
 import { countDays, getBusinessDate } from "../../../utils/dates";
 import { Banner } from "../../shared";
+import OtherStoreBanner from "../OtherStoreBanner";
 
 const OrderNotices = ({ order }) => {
   const { t } = useTranslation();
@@ -37,10 +38,13 @@ const OrderNotices = ({ order }) => {
           })}
         />
       )}
+      {order.status !== "open" && order.note !== "" && (
+        <Banner tone="neutral" icon="note-text-outline" message={order.note} />
+      )}
       {!order.isInActiveStore && (
-        <Banner
+        <OtherStoreBanner
+          storeId={order.storeId}
           tone="sky"
-          icon="storefront-outline"
           message={t(order.balancePaise ? "errors.ORDER_IN_OTHER_STORE" : "orders.notices.store", {
             storeName: order.storeName,
           })}

@@ -10,8 +10,8 @@ import {
   ButtonRow,
   FormAmountField,
   FormErrorBanner,
-  FormTextField,
   PaymentMethodPicker,
+  ReasonField,
   Sheet,
 } from "../../shared";
 
@@ -21,6 +21,7 @@ const RefundSheet = ({ order, refundDuePaise = order.refundDuePaise, reason = ""
   const confirmSuccess = useSuccessFeedback();
   const { mutateAsync: refundOrder } = useRefundOrder();
   const { method } = order.payments.findLast((payment) => payment.kind === "payment");
+  const reasonKeys = order.status === "cancelled" ? ["cancelled"] : ["corrected", "overpaid"];
   const form = useForm({
     defaultValues: { amount: formatPaiseForInput(refundDuePaise), method, reason },
   });
@@ -55,7 +56,7 @@ const RefundSheet = ({ order, refundDuePaise = order.refundDuePaise, reason = ""
           <PaymentMethodPicker value={field.value} onChange={field.onChange} />
         )}
       />
-      <FormTextField control={form.control} name="reason" label={t("common.reason")} isRequired />
+      <ReasonField form={form} reasons={reasonKeys.map((key) => t(`orders.reasons.${key}`))} />
     </Sheet>
   );
 };
