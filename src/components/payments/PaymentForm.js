@@ -46,6 +46,9 @@ const PaymentForm = ({ due, target, screenProps, notices, secondaryAction, onSub
   };
   const submitForm = useFormSubmit(form, recordPayment, { amountPaise: "amount" });
 
+  // On a small phone, a second footer button would cover part of the QR code.
+  const hasQrCode = method === "upi" && preview.isWithinBalance;
+
   const footer = (
     <>
       <FormErrorBanner control={control} />
@@ -65,7 +68,7 @@ const PaymentForm = ({ due, target, screenProps, notices, secondaryAction, onSub
         isBusy={recording.isPending || recording.isSuccess}
         onPress={submitForm}
       />
-      {secondaryAction}
+      {!hasQrCode && secondaryAction}
     </>
   );
 
@@ -79,9 +82,8 @@ const PaymentForm = ({ due, target, screenProps, notices, secondaryAction, onSub
       />
       <PaymentMethodPicker value={method} onChange={(value) => form.setValue("method", value)} />
       {method === "cash" && <CashCard form={form} preview={preview} />}
-      {method === "upi" && preview.isWithinBalance && (
-        <UpiQrCard amountPaise={receivedPaise} note={due.invoiceNo} />
-      )}
+      {hasQrCode && <UpiQrCard amountPaise={receivedPaise} note={due.invoiceNo} />}
+      {hasQrCode && secondaryAction}
       {(method === "card" || method === "bank") && (
         <Banner message={t(`payments.hints.${method}`)} />
       )}
