@@ -48,17 +48,17 @@ export const openDevData = async (adapters) => {
   return openBusinessData(adapters);
 };
 
-const reloadWith = async ({ storage }, key, value) => {
+const storeAndReload = async ({ storage }, key, value) => {
   await storage.setItem(key, value);
   await reloadAppAsync();
 };
 
-export const switchDevice = (host, deviceName) => reloadWith(host, DEVICE_NAME_KEY, deviceName);
+export const switchDevice = (host, deviceName) => storeAndReload(host, DEVICE_NAME_KEY, deviceName);
 
 // App holds the database open, so these two reload and leave the work to the next launch.
-export const requestReset = (host) => reloadWith(host, RESET_REQUEST_KEY, "true");
+export const requestReset = (host) => storeAndReload(host, RESET_REQUEST_KEY, "true");
 
-export const requestDamage = (adapters) => reloadWith(adapters, DAMAGE_REQUEST_KEY, "true");
+export const requestDamage = (adapters) => storeAndReload(adapters, DAMAGE_REQUEST_KEY, "true");
 
 /** If that was requested, drops a table without which the database does not open. */
 export const applyDamage = async (adapters) => {

@@ -11,7 +11,7 @@ const ANDROID_PERMISSIONS = ["ACCESS_FINE_LOCATION", "CAMERA", "INTERNET", "VIBR
 // LocalNetwork belongs to expo-dev-client, whose build phase removes it from a release.
 const IOS_PERMISSIONS = ["BluetoothAlways", "Camera", "LocalNetwork"];
 
-const findAll = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]).sort();
+const listCaptures = (text, pattern) => [...text.matchAll(pattern)].map((match) => match[1]).sort();
 const formatMegabytes = (byteCount) => `${(byteCount / 1e6).toFixed(1)} MB`;
 
 const checkBundles = () => {
@@ -33,9 +33,12 @@ const checkPermissions = () => {
   const { androidManifest, infoPlist } = generateNativeManifests();
   const requestedPermission =
     /<uses-permission(?![^>]*tools:node="remove")[^>]*android:name="[\w.]+\.(\w+)"/g;
-  assert.deepEqual(findAll(androidManifest, requestedPermission), ANDROID_PERMISSIONS);
+  assert.deepEqual(listCaptures(androidManifest, requestedPermission), ANDROID_PERMISSIONS);
   assert.match(androidManifest, /android:allowBackup="false"/);
-  assert.deepEqual(findAll(infoPlist, /<key>NS(\w+)UsageDescription<\/key>/g), IOS_PERMISSIONS);
+  assert.deepEqual(
+    listCaptures(infoPlist, /<key>NS(\w+)UsageDescription<\/key>/g),
+    IOS_PERMISSIONS,
+  );
   console.log("The Android manifest and Info.plist request only the expected permissions");
 };
 

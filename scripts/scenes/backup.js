@@ -5,7 +5,7 @@ import { completeFirstRun } from "../support/firstRun";
 const LONG_TASK = { timeout: 120_000 };
 
 /** Sets what the dev panel would, and reloads. */
-const relaunchWith = async ({ page }, key, value) => {
+const storeAndReload = async ({ page }, key, value) => {
   await page.evaluate((entry) => localStorage.setItem(...entry), [key, value]);
   await page.reload();
 };
@@ -55,7 +55,7 @@ const showDriveBackups = async (app) => {
 
 const showJoin = async (app) => {
   const { capture, fill, page, signIn, startEmpty, t, tap, waitForText } = app;
-  await relaunchWith(app, DEVICE_NAME_KEY, "B");
+  await storeAndReload(app, DEVICE_NAME_KEY, "B");
   await startEmpty();
   await tap(t("backup.join.title"));
   await capture("join");
@@ -75,12 +75,12 @@ const showJoin = async (app) => {
 
 const showFailures = async (app) => {
   const { capture, signIn, t, tap, waitForText } = app;
-  await relaunchWith(app, DEVICE_NAME_KEY, "A");
+  await storeAndReload(app, DEVICE_NAME_KEY, "A");
   for (const [faultName, stateKey] of [
     ["full", "unfinished"],
     ["offline", "queuedOffline"],
   ]) {
-    await relaunchWith(app, DRIVE_FAULT_KEY, faultName);
+    await storeAndReload(app, DRIVE_FAULT_KEY, faultName);
     await signIn("owner");
     await openBackupScreen(app);
     await tap(t("backup.drive.backUp"));
@@ -128,7 +128,7 @@ export const scenes = [
       await waitForText(t("backup.restore.confirmTitle"));
       await capture("confirm-file");
 
-      await relaunchWith(app, DAMAGE_REQUEST_KEY, "true");
+      await storeAndReload(app, DAMAGE_REQUEST_KEY, "true");
       await waitForText(t("backup.restore.title"));
       await capture("open-failure");
       await tap(t("backup.restore.title"));
@@ -139,7 +139,7 @@ export const scenes = [
       await tap(t("backup.restore.confirm"));
       await waitForText(t("auth.instruction"), LONG_TASK);
 
-      await relaunchWith(app, DRIVE_FAULT_KEY, "notConfigured");
+      await storeAndReload(app, DRIVE_FAULT_KEY, "notConfigured");
       await app.signIn("owner");
       await openBackupScreen(app);
       await capture("not-configured");
@@ -156,9 +156,9 @@ export const scenes = [
       await waitForBackup(app);
 
       // A slow Drive keeps the join's progress sheet open.
-      await relaunchWith(app, `B-${DRIVE_FAULT_KEY}`, "slow");
+      await storeAndReload(app, `B-${DRIVE_FAULT_KEY}`, "slow");
       await waitForText(t("auth.forgotPin"));
-      await relaunchWith(app, DEVICE_NAME_KEY, "B");
+      await storeAndReload(app, DEVICE_NAME_KEY, "B");
       await app.startEmpty();
       await completeFirstRun(app);
       await openBackupScreen(app);

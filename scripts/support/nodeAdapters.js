@@ -68,6 +68,6 @@ export const createNodeSqlite = (directory) => ({
   appendToFile: (name, bytes) => appendFile(path.join(directory, name), bytes),
 });
 
-const digest = async (data) => createHash("sha256").update(data).digest("hex");
+const digestSha256 = async (data) => createHash("sha256").update(data).digest("hex");
 
-export const nodeCrypto = { digestText: digest, digestBytes: digest };
+export const nodeCrypto = { digestText: digestSha256, digestBytes: digestSha256 };

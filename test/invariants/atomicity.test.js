@@ -45,8 +45,8 @@ describe("a failure at any statement", () => {
     const business = await createTestBusiness({ adapters: { sqlite } });
     const input = await prepare?.(business);
 
-    const action = () => service(business.owner, input);
+    const runAction = () => service(business.owner, input);
 
-    expect(await listNonAtomicStatements(business.database, action)).toEqual([]);
+    expect(await listNonAtomicStatements(business.database, runAction)).toEqual([]);
   });
 });

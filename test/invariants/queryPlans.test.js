@@ -41,9 +41,9 @@ describe("query plans", () => {
     listScannedSources = await createScanDetector();
   });
 
-  const listHistoryScans = async (action) => {
+  const listHistoryScans = async (runAction) => {
     statements.clear();
-    await action();
+    await runAction();
     const scannedSources = (await Promise.all([...statements].map(listScannedSources))).flat();
     return [...new Set(scannedSources)]
       .filter((source) => !isBounded(source))
@@ -51,9 +51,9 @@ describe("query plans", () => {
   };
 
   it("should detect a scan of a table under an alias", async () => {
-    const action = () => shop.selectRows("SELECT * FROM journal_entries entry WHERE memo = 'x'");
+    const runAction = () => shop.selectRows("SELECT * FROM journal_entries entry WHERE memo = 'x'");
 
-    expect(await listHistoryScans(action)).toEqual(["journal_entries"]);
+    expect(await listHistoryScans(runAction)).toEqual(["journal_entries"]);
   });
 
   it.each(listBenchmarks().filter(({ target }) => target === "counter"))(

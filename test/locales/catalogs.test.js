@@ -79,9 +79,9 @@ describe.each([
   });
 
   it("should give each plural text both forms", () => {
-    const lacksForm = (text, key) =>
+    const isFormMissing = (text, key) =>
       ["_one", "_other"].some((suffix) => !texts.has(key.replace(/_(one|other)$/, suffix)));
 
-    expect(findKeys(texts, lacksForm)).toEqual([]);
+    expect(findKeys(texts, isFormMissing)).toEqual([]);
   });
 });

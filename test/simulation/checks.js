@@ -9,19 +9,19 @@ const selectIds = async ({ context }, sql) => (await selectRows(context, sql)).m
 export const listRecordIds = (device) =>
   selectIds(device, "SELECT id FROM document_revisions UNION ALL SELECT id FROM stage_events");
 
-const listDifferentTables = async (world, { context }) => {
-  const expectedRows = await readSyncedRows(world.devices[0].context);
+const listDifferentTables = async (simulation, { context }) => {
+  const expectedRows = await readSyncedRows(simulation.devices[0].context);
   return Object.entries(await readSyncedRows(context))
     .filter(([name, rows]) => JSON.stringify(rows) !== JSON.stringify(expectedRows[name]))
     .map(([name]) => name);
 };
 
-const listMissingRecords = async (world, device) => {
+const listMissingRecords = async (simulation, device) => {
   const recordIds = new Set(await listRecordIds(device));
-  return [...world.recordIds].filter((id) => !recordIds.has(id));
+  return [...simulation.recordIds].filter((id) => !recordIds.has(id));
 };
 
-const listMismatchedPhotos = async (world, device) => {
+const listMismatchedPhotos = async (simulation, device) => {
   const fileNames = await device.context.files.list(PHOTO_DIRECTORY);
   const photos = await selectRows(device.context, "SELECT id, deleted_at FROM garment_photos");
   return photos.filter(({ id, deletedAt }) => fileNames.includes(`${id}.jpg`) !== !deletedAt);
@@ -34,18 +34,19 @@ const EXCESS_WRITE_OFFS = `
 const CHECKS = {
   differentTables: listDifferentTables,
   missingRecords: listMissingRecords,
-  pendingTransactions: (world, device) => selectIds(device, "SELECT id FROM pending_transactions"),
-  excessWriteOffs: (world, device) => selectIds(device, EXCESS_WRITE_OFFS),
+  pendingTransactions: (simulation, device) =>
+    selectIds(device, "SELECT id FROM pending_transactions"),
+  excessWriteOffs: (simulation, device) => selectIds(device, EXCESS_WRITE_OFFS),
   // The audit also reports repeated invoice numbers.
-  failedAuditChecks: (world, { context }) => auditLedger(context),
+  failedAuditChecks: (simulation, { context }) => auditLedger(context),
   mismatchedPhotos: listMismatchedPhotos,
 };
 
 /** Throws unless the devices hold the same complete and balanced books. */
-export const verifyConvergence = async (world) => {
+export const verifyConvergence = async (simulation) => {
   for (const [name, listFaults] of Object.entries(CHECKS)) {
-    for (const [index, device] of world.devices.entries()) {
-      const faults = await listFaults(world, device);
+    for (const [index, device] of simulation.devices.entries()) {
+      const faults = await listFaults(simulation, device);
       if (faults.length > 0)
         throw new Error(`Device ${index} has ${name} ${JSON.stringify(faults)}`);
     }

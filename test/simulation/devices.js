@@ -73,12 +73,12 @@ export const injectDriveFault = ({ context }, random) =>
   });
 
 /** Runs `work`, absorbing injected faults and crashes, then clears them. Counts the outcome. */
-export const runWithFaults = async (world, device, work) => {
+export const runWithFaults = async (simulation, device, work) => {
   try {
     await work();
   } catch (error) {
-    if (error instanceof SimulatedCrash) world.countEvent("crashes");
-    else if (error instanceof DriveError) world.countEvent("driveFaults");
+    if (error instanceof SimulatedCrash) simulation.countEvent("crashes");
+    else if (error instanceof DriveError) simulation.countEvent("driveFaults");
     else throw error;
   } finally {
     device.remainingStatementCount = Infinity;
@@ -86,12 +86,12 @@ export const runWithFaults = async (world, device, work) => {
   }
 };
 
-export const attemptSync = (world, device) => {
-  world.countEvent("syncs");
+export const attemptSync = (simulation, device) => {
+  simulation.countEvent("syncs");
   const onProgress = ({ step, fraction }) => {
-    if (step === "compacting" && fraction === 0) world.countEvent("compactions");
+    if (step === "compacting" && fraction === 0) simulation.countEvent("compactions");
   };
-  return runWithFaults(world, device, () => runSync(device.context, { onProgress }));
+  return runWithFaults(simulation, device, () => runSync(device.context, { onProgress }));
 };
 
 /** Syncs without faults until no photo is left in the queue. */

@@ -1,4 +1,4 @@
-// Each event takes the world and one of its devices.
+// Each event takes the simulation and one of its devices.
 import { uploadBatch } from "../../src/services/sync/batchFiles";
 import { MAX_SMALL_BATCH_COUNT } from "../../src/services/sync/compactBatches";
 import { DAY_MS, MINUTE_MS } from "../../src/utils/dates";
@@ -13,45 +13,45 @@ import {
 import { backUpDevice, emptyDrive, joinDevice, restoreDevice } from "./recoveryEvents";
 import { performConflictingAction, performShopAction } from "./shopActions";
 
-const collectRecordIds = async (world, device) => {
-  for (const id of await listRecordIds(device)) world.recordIds.add(id);
+const collectRecordIds = async (simulation, device) => {
+  for (const id of await listRecordIds(device)) simulation.recordIds.add(id);
 };
 
-export const workOffline = async (world, device) => {
-  const { random } = world;
+export const workOffline = async (simulation, device) => {
+  const { random } = simulation;
   for (let count = random.getInteger(1, 5); count > 0; count -= 1) {
-    world.driveClock.advance(random.pickItem([0, 1000, MINUTE_MS]));
+    simulation.driveClock.advance(random.pickItem([0, 1000, MINUTE_MS]));
     await performShopAction(await signInOwner(device, random), random);
-    world.countEvent("actions");
+    simulation.countEvent("actions");
   }
-  await collectRecordIds(world, device);
+  await collectRecordIds(simulation, device);
 };
 
-const changeOrderConcurrently = async (world) => {
-  const { devices, random } = world;
+const changeOrderConcurrently = async (simulation) => {
+  const { devices, random } = simulation;
   for (const device of devices) {
     await performConflictingAction(await signInOwner(device, random), random);
-    world.countEvent("actions");
-    await collectRecordIds(world, device);
+    simulation.countEvent("actions");
+    await collectRecordIds(simulation, device);
   }
 };
 
-const syncWithDriveFault = (world, device) => {
-  injectDriveFault(device, world.random);
-  return attemptSync(world, device);
+const syncWithDriveFault = (simulation, device) => {
+  injectDriveFault(device, simulation.random);
+  return attemptSync(simulation, device);
 };
 
-const crashDuringSync = (world, device) => {
-  const { random } = world;
+const crashDuringSync = (simulation, device) => {
+  const { random } = simulation;
   device.remainingStatementCount = random.getInteger(0, random.pickItem([40, 120, 400]));
-  return attemptSync(world, device);
+  return attemptSync(simulation, device);
 };
 
-const workDuringSync = (world, device) =>
-  Promise.all([attemptSync(world, device), workOffline(world, device)]);
+const workDuringSync = (simulation, device) =>
+  Promise.all([attemptSync(simulation, device), workOffline(simulation, device)]);
 
-const syncAllAtOnce = (world) =>
-  Promise.all(world.devices.map((device) => attemptSync(world, device)));
+const syncAllAtOnce = (simulation) =>
+  Promise.all(simulation.devices.map((device) => attemptSync(simulation, device)));
 
 const advanceDriveClock = ({ driveClock, random }) =>
   driveClock.advance(random.pickItem([5 * MINUTE_MS, 90 * MINUTE_MS, DAY_MS, 20 * DAY_MS]));
@@ -89,5 +89,8 @@ const WEIGHTED_EVENTS = [
   [restoreDevice, 1],
 ].flatMap(([event, weight]) => Array(weight).fill(event));
 
-export const runRandomEvent = (world) =>
-  world.random.pickItem(WEIGHTED_EVENTS)(world, world.random.pickItem(world.devices));
+export const runRandomEvent = (simulation) =>
+  simulation.random.pickItem(WEIGHTED_EVENTS)(
+    simulation,
+    simulation.random.pickItem(simulation.devices),
+  );

@@ -20,49 +20,49 @@ const reopenData = async ({ context }) => {
   Object.assign(context, await openBusinessData(context));
 };
 
-export const joinDevice = async (world) => {
-  if (world.devices.length === MAX_DEVICE_COUNT) return;
-  const device = await createDevice(world);
+export const joinDevice = async (simulation) => {
+  if (simulation.devices.length === MAX_DEVICE_COUNT) return;
+  const device = await createDevice(simulation);
   await connectDrive(device.context);
   try {
-    await joinBusiness(device.context, { business: world.business });
+    await joinBusiness(device.context, { business: simulation.business });
   } catch (error) {
     await device.context.database.close();
     if (JOIN_REFUSAL_CODES.includes(error.code)) return;
     throw error;
   }
   await reopenData(device);
-  world.devices.push(device);
-  world.countEvent("joins");
+  simulation.devices.push(device);
+  simulation.countEvent("joins");
 };
 
-export const backUpDevice = (world, { context }) => backUpToDrive(context, {});
+export const backUpDevice = (simulation, { context }) => backUpToDrive(context, {});
 
-export const restoreDevice = async (world, device) => {
-  const { business, random } = world;
+export const restoreDevice = async (simulation, device) => {
+  const { business, random } = simulation;
   const backups = await listDriveBackups(device.context, { businessId: business.id });
   if (backups.length === 0) return;
   await syncCompletely(device);
   const context = await signInOwner(device, random);
   const source = openDriveBackup(context, random.pickItem(backups));
 
-  await runWithFaults(world, device, async () => {
+  await runWithFaults(simulation, device, async () => {
     const preview = await previewRestore(context, { source });
     if (random.getBoolean(0.2)) device.remainingStatementCount = random.getInteger(0, 50);
     await restoreBackup(context, preview);
     device.isRestored = true;
-    world.countEvent("restores");
+    simulation.countEvent("restores");
   });
   await reopenData(device);
 };
 
 /** Until a restored device has caught up, Drive may hold the only copy of its newer records. */
-export const emptyDrive = async (world) => {
-  for (const device of world.devices.filter(({ isRestored }) => isRestored)) {
-    endListingLag(world);
+export const emptyDrive = async (simulation) => {
+  for (const device of simulation.devices.filter(({ isRestored }) => isRestored)) {
+    endListingLag(simulation);
     await syncCompletely(device);
     device.isRestored = false;
   }
-  world.backend.clearFiles();
-  world.countEvent("emptiedDrives");
+  simulation.backend.clearFiles();
+  simulation.countEvent("emptiedDrives");
 };

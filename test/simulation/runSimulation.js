@@ -19,7 +19,7 @@ import { backUpDevice, joinDevice } from "./recoveryEvents";
 const EVENT_COUNT = 80;
 const MAX_SETTLING_ROUND_COUNT = 8;
 
-const createWorld = async (seed) => {
+const createSimulation = async (seed) => {
   const driveClock = createFakeClock();
   const eventCounts = {};
   return {
@@ -36,24 +36,24 @@ const createWorld = async (seed) => {
   };
 };
 
-const setUpBusiness = async (world) => {
-  const device = await createDevice(world);
-  world.devices.push(device);
+const setUpBusiness = async (simulation) => {
+  const device = await createDevice(simulation);
+  simulation.devices.push(device);
   const business = await createSampleBusiness(device.context, { gstin: SELLER_GSTIN });
   await addSecondStore(business);
   await createStaff(business.owner, { name: "Partner", role: "owner", pin: "4821" });
-  await workOffline(world, device);
-  await connectDrive(await signInOwner(device, world.random));
+  await workOffline(simulation, device);
+  await connectDrive(await signInOwner(device, simulation.random));
   await syncCompletely(device);
-  world.business = await findLocalBusiness(device.context);
-  await joinDevice(world);
-  await backUpDevice(world, device);
+  simulation.business = await findLocalBusiness(device.context);
+  await joinDevice(simulation);
+  await backUpDevice(simulation, device);
 };
 
 /** Syncs every device without faults until each only checks its marker and lists files. */
-const settleDevices = async (world) => {
-  const { devices } = world;
-  endListingLag(world);
+const settleDevices = async (simulation) => {
+  const { devices } = simulation;
+  endListingLag(simulation);
   for (let round = 0; round < MAX_SETTLING_ROUND_COUNT; round += 1) {
     for (const device of devices) await syncCompletely(device);
     const requests = devices.map(({ context }) => context.drive.requests.splice(0));
@@ -69,17 +69,17 @@ const settleDevices = async (world) => {
  * @returns {Promise<Record<string, number>>} How often each kind of event happened.
  */
 export const runSimulation = async (seed) => {
-  const world = await createWorld(seed);
+  const simulation = await createSimulation(seed);
   try {
-    await setUpBusiness(world);
-    for (let count = 0; count < EVENT_COUNT; count += 1) await runRandomEvent(world);
-    await settleDevices(world);
-    await verifyConvergence(world);
-    return world.eventCounts;
+    await setUpBusiness(simulation);
+    for (let count = 0; count < EVENT_COUNT; count += 1) await runRandomEvent(simulation);
+    await settleDevices(simulation);
+    await verifyConvergence(simulation);
+    return simulation.eventCounts;
   } catch (error) {
     throw new Error(`Simulation failed with seed ${seed}: ${error.message}`, { cause: error });
   } finally {
-    for (const { context } of world.devices) await context.database.close();
-    await rm(world.directory, { recursive: true });
+    for (const { context } of simulation.devices) await context.database.close();
+    await rm(simulation.directory, { recursive: true });
   }
 };

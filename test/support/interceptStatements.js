@@ -3,15 +3,15 @@ export const interceptStatements = (sqlite, onStatement) => ({
   ...sqlite,
   openConnection: async (name) => {
     const connection = await sqlite.openConnection(name);
-    const intercept = (methodName) => async (sql, parameters) => {
+    const interceptMethod = (methodName) => async (sql, parameters) => {
       await onStatement(sql, parameters);
       return connection[methodName](sql, parameters);
     };
     return {
       ...connection,
-      execAsync: intercept("execAsync"),
-      runAsync: intercept("runAsync"),
-      getAllAsync: intercept("getAllAsync"),
+      execAsync: interceptMethod("execAsync"),
+      runAsync: interceptMethod("runAsync"),
+      getAllAsync: interceptMethod("getAllAsync"),
     };
   },
 });

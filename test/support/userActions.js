@@ -11,7 +11,7 @@ const getReachableScope = () => {
   return within(modals.at(-1) ?? screen.root);
 };
 
-const toPattern = (text) =>
+const convertToPattern = (text) =>
   text instanceof RegExp ? text : new RegExp(text.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&"));
 
 /** Waits for the element named exactly `name` or, failing that, the first whose name contains it. */
@@ -19,7 +19,7 @@ const findByName = (name, queryAll) =>
   waitFor(
     () => {
       const scope = getReachableScope();
-      const element = queryAll(scope, name)[0] ?? queryAll(scope, toPattern(name))[0];
+      const element = queryAll(scope, name)[0] ?? queryAll(scope, convertToPattern(name))[0];
       if (!element) throw new Error(`No enabled control has name=${name}`);
       return element;
     },

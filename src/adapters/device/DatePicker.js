@@ -8,15 +8,15 @@ import { Button, Sheet } from "../../components/shared";
 import { colors } from "../../styles/theme";
 
 // The pickers work in the phone's time zone, so both conversions use it and keep the calendar day.
-const toPickerDate = (date) => (date ? dayjs(date).toDate() : undefined);
-const fromPickerDate = (pickerDate) => dayjs(pickerDate).format("YYYY-MM-DD");
+const convertToPickerDate = (date) => (date ? dayjs(date).toDate() : undefined);
+const convertFromPickerDate = (pickerDate) => dayjs(pickerDate).format("YYYY-MM-DD");
 
 const createPickerProps = ({ date, minimumDate, maximumDate, onSelect }) => ({
   mode: "date",
-  value: toPickerDate(date),
-  minimumDate: toPickerDate(minimumDate),
-  maximumDate: toPickerDate(maximumDate),
-  onValueChange: (event, pickerDate) => onSelect(fromPickerDate(pickerDate)),
+  value: convertToPickerDate(date),
+  minimumDate: convertToPickerDate(minimumDate),
+  maximumDate: convertToPickerDate(maximumDate),
+  onValueChange: (event, pickerDate) => onSelect(convertFromPickerDate(pickerDate)),
 });
 
 const AndroidDatePicker = (props) => {

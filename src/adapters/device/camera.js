@@ -3,7 +3,7 @@ import { useEffect, useImperativeHandle, useRef } from "react";
 
 const SCANNER_SETTINGS = { barcodeTypes: ["code128", "qr"] };
 
-const toPermission = ({ granted, canAskAgain }) => ({ isGranted: granted, canAskAgain });
+const convertToPermission = ({ granted, canAskAgain }) => ({ isGranted: granted, canAskAgain });
 
 const CameraPreview = ({ ref, style, isTorchOn = false, onCodeScanned, onReady }) => {
   const viewRef = useRef(null);
@@ -29,6 +29,6 @@ const CameraPreview = ({ ref, style, isTorchOn = false, onCodeScanned, onReady }
 
 export const camera = {
   Preview: CameraPreview,
-  getPermission: async () => toPermission(await Camera.getCameraPermissionsAsync()),
-  requestPermission: async () => toPermission(await Camera.requestCameraPermissionsAsync()),
+  getPermission: async () => convertToPermission(await Camera.getCameraPermissionsAsync()),
+  requestPermission: async () => convertToPermission(await Camera.requestCameraPermissionsAsync()),
 };

@@ -1,7 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 
 /** `isWifi` is false on a metered hotspot, so that large transfers do not spend its mobile data. */
-const toNetworkState = ({ type, isConnected, details }) => {
+const convertToNetworkState = ({ type, isConnected, details }) => {
   // isConnected is null while the state is unknown; a request is then worth attempting.
   const isOnline = isConnected !== false;
   return { isOnline, isWifi: isOnline && type === "wifi" && !details.isConnectionExpensive };
@@ -14,9 +14,10 @@ export const createNetwork = () => {
 
   return {
     /** @returns {Promise<{ isOnline: boolean, isWifi: boolean }>} */
-    getState: async () => toNetworkState(await NetInfo.fetch()),
+    getState: async () => convertToNetworkState(await NetInfo.fetch()),
 
     /** Calls `listener` with each state, which may repeat. Returns the unsubscribe function. */
-    subscribe: (listener) => NetInfo.addEventListener((state) => listener(toNetworkState(state))),
+    subscribe: (listener) =>
+      NetInfo.addEventListener((state) => listener(convertToNetworkState(state))),
   };
 };

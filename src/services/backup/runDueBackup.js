@@ -12,7 +12,7 @@ const RETRY_DELAY_MS = 30 * MINUTE_MS;
 const INTERRUPTION_CODES = [DRIVE_ERROR_CODES.cancelled, DRIVE_ERROR_CODES.offline];
 
 /** Records a backup that another phone made this week, so that this phone need not make one. */
-const adoptRecentBackup = async (context, { signal }) => {
+const recordRecentBackup = async (context, { signal }) => {
   const { id: businessId } = await findLocalBusiness(context);
   const [newest] = await listDriveBackups(context, { businessId, signal });
   if (!newest || newest.ageMs >= BACKUP_INTERVAL_MS) return false;
@@ -33,7 +33,7 @@ const isBackupDue = async (context, options) => {
     state.isWeeklyBackupEnabled &&
     hasElapsed(BACKUP_INTERVAL_MS, state.lastBackupAt) &&
     (await context.network.getState()).isWifi &&
-    !(await adoptRecentBackup(context, options))
+    !(await recordRecentBackup(context, options))
   );
 };
 

@@ -3,7 +3,7 @@ import { formatPercent } from "../../utils/decimal";
 import { formatPaise, formatPaiseWithoutSymbol } from "../../utils/money";
 import { getShownRoundOff } from "../payments/settlement";
 import { getInvoiceKind, getStateTaxName, isInterState } from "../tax/gst";
-import { lowerInitial } from "./invoiceLines";
+import { lowercaseInitial } from "./invoiceLines";
 
 /**
  * @typedef {object} AmountRow
@@ -70,7 +70,7 @@ const buildPaymentRows = (allPayments, kind, { t, formatShortDate }) => {
   const getAmount = ({ amountPaise }) => (kind === "refund" ? -amountPaise : amountPaise);
   if (payments.length <= 1) {
     return payments.map((payment) => {
-      const method = lowerInitial(getMethodName(payment));
+      const method = lowercaseInitial(getMethodName(payment));
       return createRow(t(`invoices.rows.${kind}By`, { method }), getAmount(payment));
     });
   }

@@ -5,22 +5,22 @@ import { formatPaiseWithoutSymbol } from "../../utils/money";
 import { formatTagCode } from "../../utils/tagCodes";
 
 /** Lowers the capital of "Dry clean" for use after a comma, but leaves "UPI" and "VIP wash". */
-export const lowerInitial = (text) => (/^[A-Z][^A-Z]*$/.test(text) ? text.toLowerCase() : text);
+export const lowercaseInitial = (text) => (/^[A-Z][^A-Z]*$/.test(text) ? text.toLowerCase() : text);
 
 /** Returns "Shirt, dry clean", or the service alone for a line without a garment. */
 export const describeItem = (t, item) => {
   const garmentName = translateName(t, item.garmentName);
   const serviceName = translateName(t, item.serviceName);
-  return garmentName ? `${garmentName}, ${lowerInitial(serviceName)}` : serviceName;
+  return garmentName ? `${garmentName}, ${lowercaseInitial(serviceName)}` : serviceName;
 };
 
 const describeDamage = (photo, { line, order }, { t, formatShortDate }) => {
   const kind =
     photo.kind === "other"
       ? t("invoices.damage.unspecified")
-      : lowerInitial(t(`common.damageKinds.${photo.kind}`));
+      : lowercaseInitial(t(`common.damageKinds.${photo.kind}`));
   const tag = line.tagCodes.length > 1 ? ` (${formatTagCode(photo.tagCode)})` : "";
-  const description = (photo.note ? `${kind}, ${lowerInitial(photo.note)}` : kind) + tag;
+  const description = (photo.note ? `${kind}, ${lowercaseInitial(photo.note)}` : kind) + tag;
   if (photo.takenAt <= order.createdAt) return t("invoices.damage.atCounter", { description });
   const date = formatShortDate(getBusinessDate(photo.takenAt));
   return t("invoices.damage.later", { description, date });

@@ -3,7 +3,7 @@
 import { requirePermission } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { findLocalBusiness, listDriveBusinesses } from "./businesses";
-import { forgetMarker } from "./marker";
+import { clearMarker } from "./marker";
 import { readSyncState } from "./syncState";
 
 const ACCOUNT_EMAIL_KEY = "driveAccountEmail";
@@ -59,6 +59,6 @@ export const trimChangeLog = async (context) => {
     );
     if (rowCount <= MAX_DISCONNECTED_LOG_ROW_COUNT) return;
     await transaction.run("DELETE FROM change_log");
-    await forgetMarker(transaction);
+    await clearMarker(transaction);
   });
 };

@@ -18,8 +18,8 @@ const getListingStart = async (reader) => {
   return isFullListingDue ? null : lastPulledAt - MAX_LISTING_LAG_MS;
 };
 
-/** Forgets the files that are gone, and the unreadable batches so that they are tried again. */
-const forgetStaleFiles = async (transaction, files, serverTime) => {
+/** Deletes the rows of removed files, and of unreadable batches so that they are retried. */
+const deleteStaleFileRows = async (transaction, files, serverTime) => {
   for (const tableName of ["pulled_files", "photo_files"]) {
     await transaction.run(
       `DELETE FROM ${tableName}
@@ -43,7 +43,7 @@ export const listBusinessFiles = async ({ drive, database, business, clock, sign
   const clockOffsetMs = clock.now() - serverTime;
   const isFull = createdAfter === null;
   if (isFull) {
-    await database.write((transaction) => forgetStaleFiles(transaction, files, serverTime));
+    await database.write((transaction) => deleteStaleFileRows(transaction, files, serverTime));
   }
 
   const ownFiles = parseFileNames(files).filter((file) => file.businessId === business.id);

@@ -13,7 +13,7 @@ export const readMarker = async (session, fileId) => {
 };
 
 /** Makes the next sync send every row and check every photo again. */
-export const forgetMarker = async (transaction) => {
+export const clearMarker = async (transaction) => {
   await updateSyncState(transaction, { markerFileId: null, lastPulledAt: null });
   await transaction.run("DELETE FROM photo_files");
 };
@@ -31,7 +31,7 @@ export const ensureMarker = async (session) => {
       return;
     }
     await database.write(async (transaction) => {
-      await forgetMarker(transaction);
+      await clearMarker(transaction);
       // The backups may be gone too, so the weekly one becomes due.
       await updateSyncState(transaction, { lastBackupAt: null });
     });

@@ -3,7 +3,7 @@ import { PERMISSIONS } from "../permissions";
 import { findLocalBusiness } from "./businesses";
 import { deleteFiles } from "./driveRequests";
 import { buildFileName } from "./fileNames";
-import { forgetMarker } from "./marker";
+import { clearMarker } from "./marker";
 
 /**
  * Recovers from damaged batches. Deleting every marker makes each device send all its rows at its
@@ -18,7 +18,7 @@ export const repairSync = async (context) => {
     namePrefix: buildFileName("marker", business.id, ""),
   });
 
-  await context.database.write(forgetMarker);
+  await context.database.write(clearMarker);
   await deleteFiles(context, markers.files);
   await deleteFiles(context, corruptFiles);
   await context.database.write(async (transaction) => {

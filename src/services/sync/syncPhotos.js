@@ -19,7 +19,7 @@ export const insertPhotoFiles = (transaction, files) =>
     [files],
   );
 
-const forgetPhotoFile = ({ database }, fileId) =>
+const deletePhotoFileRow = ({ database }, fileId) =>
   database.write((transaction) =>
     transaction.run("DELETE FROM photo_files WHERE file_id = ?", [fileId]),
   );
@@ -40,7 +40,7 @@ const uploadPhoto = async ({ drive, files, database, business, signal }, { id, p
 
 const downloadPhoto = async (session, { photoId, fileId }) => {
   const bytes = await downloadIfExists(session, fileId);
-  if (!bytes) return forgetPhotoFile(session, fileId);
+  if (!bytes) return deletePhotoFileRow(session, fileId);
   // A file cut short by a crash must not be taken for the photo.
   await session.files.writeBytes(DOWNLOAD_PATH, bytes);
   return session.files.move(DOWNLOAD_PATH, getPhotoPath(photoId));
@@ -56,7 +56,7 @@ const syncPhoto = async (session, entry) => {
     await session.files.remove(path);
     if (!fileId) return false;
     await deleteFiles(session, [{ id: fileId }]);
-    await forgetPhotoFile(session, fileId);
+    await deletePhotoFileRow(session, fileId);
     return true;
   }
 

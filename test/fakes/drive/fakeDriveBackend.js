@@ -2,7 +2,7 @@ import { DRIVE_ERROR_CODES, DriveError } from "../../../src/services/sync/DriveE
 
 export const DEFAULT_ACCOUNT_EMAIL = "shop@example.com";
 
-const toDriveFile = ({ id, name, bytes, createdAt }) => ({
+const convertToDriveFile = ({ id, name, bytes, createdAt }) => ({
   id,
   name,
   sizeBytes: bytes.length,
@@ -48,7 +48,7 @@ export const createFakeDriveBackend = ({ clock = Date, state } = {}) => {
         .filter(({ name }) => name.startsWith(namePrefix))
         .filter(({ createdAt }) => !createdAfter || createdAt > createdAfter)
         .sort((left, right) => left.createdAt - right.createdAt || (left.id < right.id ? -1 : 1))
-        .map(toDriveFile);
+        .map(convertToDriveFile);
       return { files, serverTime };
     },
     createFile(email, name, bytes) {
@@ -58,14 +58,14 @@ export const createFakeDriveBackend = ({ clock = Date, state } = {}) => {
       const createdAt = clock.now();
       const listedAt = createdAt + listingLagMs;
       records.set(id, { id, email, name, bytes: new Uint8Array(bytes), createdAt, listedAt });
-      return toDriveFile(records.get(id));
+      return convertToDriveFile(records.get(id));
     },
     readFile: (email, fileId) => new Uint8Array(getRecord(email, fileId).bytes),
     updateFile(email, fileId, bytes) {
       const record = getRecord(email, fileId);
       assertQuota(email, bytes.length - record.bytes.length);
       record.bytes = new Uint8Array(bytes);
-      return toDriveFile(record);
+      return convertToDriveFile(record);
     },
     /** Returns whether the file existed. */
     deleteFile(email, fileId) {
@@ -78,7 +78,10 @@ export const createFakeDriveBackend = ({ clock = Date, state } = {}) => {
     getState: () => ({ records: [...records.values()], createdCount }),
     /** Returns an account's files with their mutable `bytes`, regardless of the listing lag. */
     getFiles: (email = DEFAULT_ACCOUNT_EMAIL) =>
-      getAccountRecords(email).map((record) => ({ ...toDriveFile(record), bytes: record.bytes })),
+      getAccountRecords(email).map((record) => ({
+        ...convertToDriveFile(record),
+        bytes: record.bytes,
+      })),
     /** Empties an account's appDataFolder, as its owner can in Drive's settings. */
     clearFiles(email = DEFAULT_ACCOUNT_EMAIL) {
       getAccountRecords(email).forEach(({ id }) => records.delete(id));

@@ -17,14 +17,17 @@ const WRITING_STATEMENT = /^(BEGIN|COMMIT|UPDATE|DELETE)/;
 
 /** Calls `onStep()` before and after each call of the named methods. */
 const interceptMethods = (adapter, methodNames, onStep) => {
-  const intercept =
+  const interceptMethod =
     (methodName) =>
     async (...parameters) => {
       onStep();
       await adapter[methodName](...parameters);
       onStep();
     };
-  return { ...adapter, ...Object.fromEntries(methodNames.map((name) => [name, intercept(name)])) };
+  return {
+    ...adapter,
+    ...Object.fromEntries(methodNames.map((name) => [name, interceptMethod(name)])),
+  };
 };
 
 const interceptWrites = (context, onStep) => ({

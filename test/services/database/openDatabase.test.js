@@ -34,9 +34,10 @@ describe("openDatabase", () => {
     });
 
     it("should commit a write that was queued behind a failing one", async () => {
-      const laterWrite = () => database.write((executor) => executor.run(INSERT_ROW, ["later"]));
+      const insertLaterRow = () =>
+        database.write((executor) => executor.run(INSERT_ROW, ["later"]));
 
-      await Promise.allSettled([failAfterInsert(), laterWrite()]);
+      await Promise.allSettled([failAfterInsert(), insertLaterRow()]);
 
       expect(await countRows(database)).toBe(1);
     });

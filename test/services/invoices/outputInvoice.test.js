@@ -158,7 +158,7 @@ describe("printInvoicePage", () => {
 });
 
 describe("sendInvoice", () => {
-  const send = async ({ orderId }, channel, language) => {
+  const sendAndReadMessage = async ({ orderId }, channel, language) => {
     await sendInvoice(business.owner, { orderId, channel, language });
     return business.sharing.outbox.at(-1);
   };
@@ -166,7 +166,7 @@ describe("sendInvoice", () => {
   it("should address an itemized summary to the customer on WhatsApp", async () => {
     await updateBusiness(business.owner, { upiId: "shop@bank" });
 
-    const message = await send(await createSampleOrder(business), "whatsApp");
+    const message = await sendAndReadMessage(await createSampleOrder(business), "whatsApp");
 
     expect(message.phone).toBe("9876543210");
     expect(message.text.split("\n\n")).toEqual([
@@ -180,7 +180,7 @@ describe("sendInvoice", () => {
   });
 
   it("should keep an SMS brief and in ASCII", async () => {
-    const { text } = await send(await createSampleOrder(business), "sms");
+    const { text } = await sendAndReadMessage(await createSampleOrder(business), "sms");
 
     expect(text.split("\n\n")).toEqual([
       "Hello Anita Rao,",
@@ -194,7 +194,7 @@ describe("sendInvoice", () => {
   it("should attach the PDF to an e-mail", async () => {
     await changeCustomer({ email: "anita@example.com" });
 
-    expect(await send(await createSampleOrder(business), "email")).toMatchObject({
+    expect(await sendAndReadMessage(await createSampleOrder(business), "email")).toMatchObject({
       email: "anita@example.com",
       subject: "Invoice KL-MG-1 from Sample Dry Cleaners",
       file: { fileName: "KL-MG-1.pdf" },
@@ -202,7 +202,11 @@ describe("sendInvoice", () => {
   });
 
   it("should attach an English invoice to a Hindi e-mail", async () => {
-    const { text, file } = await send(await createSampleOrder(business), "email", "hi");
+    const { text, file } = await sendAndReadMessage(
+      await createSampleOrder(business),
+      "email",
+      "hi",
+    );
 
     expect(text).toContain("शर्ट, ड्राई क्लीन: 2 × 100.00 = 200.00");
     expect(file.html).toContain("Shirt, dry clean");
@@ -213,11 +217,13 @@ describe("sendInvoice", () => {
     const order = await createSampleOrder(business);
     await changeCustomer({ phone: "9000000001" });
 
-    expect((await send(order, "whatsApp")).phone).toBe("9000000001");
+    expect((await sendAndReadMessage(order, "whatsApp")).phone).toBe("9000000001");
   });
 
   it.each(["whatsApp", "sms"])("should mark a cancelled invoice on %s", async (channel) => {
-    expect((await send(await createCancelledOrder(), channel)).text).toContain("\nCANCELLED\n");
+    expect((await sendAndReadMessage(await createCancelledOrder(), channel)).text).toContain(
+      "\nCANCELLED\n",
+    );
   });
 
   it.each([
@@ -227,7 +233,7 @@ describe("sendInvoice", () => {
   ])("should open the share sheet when the %s app is missing", async (channel, expected) => {
     business.sharing.setMissingChannels([channel]);
 
-    const item = await send(await createSampleOrder(business), channel);
+    const item = await sendAndReadMessage(await createSampleOrder(business), channel);
 
     expect(item).toMatchObject({ channel: "shareSheet", ...expected });
   });

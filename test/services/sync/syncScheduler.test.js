@@ -31,7 +31,7 @@ describe("createSyncScheduler", () => {
   let syncTimes;
 
   const advanceSeconds = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
-  const launch = async () => {
+  const startScheduler = async () => {
     stopScheduler = scheduler.start();
     await advanceSeconds(0);
   };
@@ -57,14 +57,14 @@ describe("createSyncScheduler", () => {
   });
 
   it("should sync on launch and then every minute", async () => {
-    await launch();
+    await startScheduler();
     await advanceSeconds(150);
 
     expect(syncTimes).toEqual([0, 60, 120]);
   });
 
   it("should sync once, three seconds after the first of several writes", async () => {
-    await launch();
+    await startScheduler();
     await createSampleOrder(first);
     await advanceSeconds(2);
     await createSampleOrder(first);
@@ -76,7 +76,7 @@ describe("createSyncScheduler", () => {
   it("should not sync again because of rows that it merged", async () => {
     await createSampleOrder(second);
     await runSync(second.owner);
-    await launch();
+    await startScheduler();
     await advanceSeconds(30);
 
     expect(await readBalance(first, "receivables")).toBe(21240);
@@ -84,7 +84,7 @@ describe("createSyncScheduler", () => {
   });
 
   it("should sync on leaving and on returning to the foreground, and not in between", async () => {
-    await launch();
+    await startScheduler();
     await advanceSeconds(10);
     appState.setIsActive(false);
     await advanceSeconds(600);
@@ -96,7 +96,7 @@ describe("createSyncScheduler", () => {
 
   it("should wait while offline and sync when the connection returns", async () => {
     first.owner.network.setState({ isOnline: false });
-    await launch();
+    await startScheduler();
     await advanceSeconds(200);
     first.owner.network.setState({ isOnline: true });
     await advanceSeconds(0);
@@ -106,7 +106,7 @@ describe("createSyncScheduler", () => {
 
   it("should make no request and set no timer while Drive is not connected", async () => {
     await disconnectDrive(first.owner);
-    await launch();
+    await startScheduler();
     await createSampleOrder(first);
     await advanceSeconds(0);
 
@@ -116,7 +116,7 @@ describe("createSyncScheduler", () => {
 
   it("should double the retry delay up to five minutes, whatever is written", async () => {
     first.drive.injectFault({ method: "list", code: "DRIVE_RATE_LIMITED", count: 8 });
-    await launch();
+    await startScheduler();
     await createSampleOrder(first);
     await advanceSeconds(1430);
 
@@ -125,7 +125,7 @@ describe("createSyncScheduler", () => {
 
   it("should keep a failure in its state until a sync on demand succeeds", async () => {
     first.drive.injectFault({ code: "DRIVE_STORAGE_FULL" });
-    await launch();
+    await startScheduler();
     expect(scheduler.store.getState().error).toMatchObject({ code: "DRIVE_STORAGE_FULL" });
 
     expect(await scheduler.requestSync()).toBeNull();
@@ -134,7 +134,7 @@ describe("createSyncScheduler", () => {
 
   it("should run one more sync for all the requests made during a sync", async () => {
     first.drive.setLatencyMs(1000);
-    await launch();
+    await startScheduler();
     scheduler.requestSync();
     scheduler.requestSync();
     await advanceSeconds(30);
@@ -144,7 +144,7 @@ describe("createSyncScheduler", () => {
 
   it("should cancel a running sync for an exclusive task, and sync only after it", async () => {
     first.drive.setLatencyMs(1000);
-    await launch();
+    await startScheduler();
     scheduler.runExclusive(() => new Promise((resolve) => setTimeout(resolve, 100_000)));
     scheduler.requestSync();
     await advanceSeconds(102);
@@ -154,7 +154,7 @@ describe("createSyncScheduler", () => {
   });
 
   it("should abort an exclusive task on cancel", async () => {
-    await launch();
+    await startScheduler();
     first.drive.setLatencyMs(1000);
     const task = scheduler.runExclusive(({ signal }) => first.drive.getAccountEmail({ signal }));
     scheduler.cancel();
@@ -164,7 +164,7 @@ describe("createSyncScheduler", () => {
 
   it("should call afterSync after a good sync only", async () => {
     first.drive.injectFault({ method: "list" });
-    await launch();
+    await startScheduler();
     expect(afterSync).toHaveBeenCalledTimes(0);
 
     await advanceSeconds(15);
@@ -174,7 +174,7 @@ describe("createSyncScheduler", () => {
   it("should report a failure of afterSync without delaying syncs", async () => {
     const afterSyncError = new Error("backup failed");
     afterSync.mockRejectedValue(afterSyncError);
-    await launch();
+    await startScheduler();
     await advanceSeconds(60);
 
     expect(syncTimes).toEqual([0, 60]);
@@ -182,7 +182,7 @@ describe("createSyncScheduler", () => {
   });
 
   it("should do nothing once stopped", async () => {
-    await launch();
+    await startScheduler();
     stopScheduler();
     await createSampleOrder(first);
     appState.setIsActive(true);

@@ -5,7 +5,7 @@ import {
   createMediaResponse,
   matchesQuery,
   parseMultipartBody,
-  toFileResource,
+  convertToFileResource,
 } from "./protocol";
 
 const CHUNK_UNIT_BYTES = 256 * 1024;
@@ -28,7 +28,7 @@ export const createDriveApi = ({ clock, settings }) => {
     // Without orderBy the order is unspecified.
     const page = matches.reverse().slice(start, end);
     const nextPageToken = end < matches.length ? `offset-${end}` : undefined;
-    const resources = page.map((file) => toFileResource(file, fileFields));
+    const resources = page.map((file) => convertToFileResource(file, fileFields));
     return { status: 200, json: { nextPageToken, files: resources } };
   };
 
@@ -41,7 +41,7 @@ export const createDriveApi = ({ clock, settings }) => {
     const file = files.get(fileId) ?? { id: randomUUID(), createdAt: clock.now(), ...metadata };
     file.content = settings.isTruncatingUploads ? content.subarray(1) : content;
     files.set(file.id, file);
-    return { status: 200, json: toFileResource(file, fields) };
+    return { status: 200, json: convertToFileResource(file, fields) };
   };
 
   const startUpload = (request, fileId) => {

@@ -12,7 +12,7 @@ export const createErrorResponse = (status, reason) => ({
 });
 
 /** Returns only the requested `fields`; Drive's defaults omit the size, time and checksum. */
-export const toFileResource = ({ id, name, content, createdAt }, fields) => {
+export const convertToFileResource = ({ id, name, content, createdAt }, fields) => {
   const resource = {
     kind: "drive#file",
     id,
