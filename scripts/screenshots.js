@@ -1,4 +1,4 @@
-// Saves every screen as a PNG at phone size.
+// Runs the scenes in `scenes/` in a phone-sized Chromium and saves their captures.
 //
 //   npm run screenshots -- --output DIRECTORY [--only FEATURE[/SCENE],...] [--size 360x640]
 //                          [--language hi] [--url URL_OF_A_RUNNING_DEV_SERVER]

@@ -1,3 +1,4 @@
+// A `date` is a "YYYY-MM-DD" string, so dates compare with `<` and `>`.
 import dayjs from "dayjs";
 import utc from "dayjs/plugin/utc";
 

@@ -64,7 +64,10 @@ export const countDerivedDifferences = async (reader, { name, condition, select 
   return count;
 };
 
-/** Recomputes every derived table from the records, one range a transaction. */
+/**
+ * Recomputes every derived table from the records, one range a transaction.
+ * @param {(fraction: number) => void} [onProgress]
+ */
 export const recomputeDerivedTables = async (database, onProgress) => {
   const steps = await listSteps(database, DERIVED_TABLES);
   for (const [index, { task, range }] of steps.entries()) {

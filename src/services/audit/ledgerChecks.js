@@ -6,6 +6,7 @@ import { buildPostingLines } from "../ledger/postingRules";
 const countRows = async (reader, select, parameters) =>
   (await reader.get(`SELECT count(*) count FROM (${select})`, parameters)).count;
 
+/** Counts the journal entries that have no lines, or whose debits and credits differ. */
 export const countUnbalancedEntries = (reader, range) =>
   countRows(
     reader,
@@ -51,6 +52,7 @@ export const countMispostedDocuments = async (reader, range) => {
   return new Set(faults.map((fault) => fault.sourceId)).size;
 };
 
+/** Returns 1 if the Receivables balance differs from the sum of the order balances, else 0. */
 export const countReceivablesMismatches = (reader) =>
   countRows(
     reader,
@@ -86,12 +88,14 @@ export const countSalesMismatches = (reader) =>
     [ACCOUNT_IDS.sales],
   );
 
+/** Counts the failures of SQLite's integrity check and foreign key check. */
 export const countStorageFaults = async (reader) => {
   const messages = await reader.all("PRAGMA integrity_check");
   const violationCount = await countRows(reader, "SELECT 1 FROM pragma_foreign_key_check");
   return messages.filter((row) => row.integrityCheck !== "ok").length + violationCount;
 };
 
+/** Counts the invoice numbers that more than one order has. */
 export const countRepeatedInvoiceNumbers = (reader) =>
   countRows(
     reader,

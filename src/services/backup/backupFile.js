@@ -24,7 +24,10 @@ const END_RECORD = {
   directoryOffsetAt: 16,
 };
 
-/** Writes a backup to `path` of the files adapter. `options` are those of `createBackup`. */
+/**
+ * Writes a backup to `path` of the files adapter. `options` are those of `createBackup`.
+ * @param {{ path: string } & import("./progress").TaskOptions} input
+ */
 export const writeBackupFile = async (context, { path, ...options }) => {
   await requirePermission(context, PERMISSIONS.manageBusiness);
   await context.files.remove(path);

@@ -17,8 +17,10 @@ export const MAX_PART_COUNT = 9999;
 const SEGMENT_PATH = /^database\/\d{5}$/;
 const PHOTO_PATH = /^photos\/[0-9a-f]{32}\.jpg$/;
 
+/** Returns the zip entry path of a database segment: index 0 gives "database/00000". */
 export const getSegmentPath = (index) => `${SEGMENT_DIRECTORY}/${String(index).padStart(5, "0")}`;
 
+/** Tells whether a zip entry path has the form "photos/<id>.jpg". */
 export const isPhotoPath = (path) => PHOTO_PATH.test(path);
 
 /** Returns the error for a backup that is truncated or altered; `detail` is for developers. */

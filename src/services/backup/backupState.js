@@ -5,7 +5,10 @@ import { updateSyncState } from "../sync/syncState";
 
 const REMINDER_DAY_COUNT = 7;
 
-/** Sets backup columns of `sync_state` and refreshes the screens that show them. */
+/**
+ * Sets backup columns of `sync_state` and refreshes the screens that show them.
+ * @param {object} changes Values by camelCase column name; times are epoch ms.
+ */
 export const saveBackupState = (context, changes, permission = PERMISSIONS.public) =>
   runWrite(context, permission, async (transaction) => {
     await updateSyncState(transaction, changes);

@@ -73,7 +73,10 @@ const deleteOldBackups = async (context, input) => {
   await deleteFiles({ ...context, signal: input.signal }, files);
 };
 
-/** Uploads a backup and keeps the newest three. `options` are those of `createBackup`. */
+/**
+ * Uploads a backup and keeps the newest three. `options` are those of `createBackup`.
+ * @param {import("./progress").TaskOptions} [options]
+ */
 export const backUpToDrive = async (context, options = {}) => {
   const { id: businessId } = await findLocalBusiness(context);
   const backupId = createId(context);

@@ -7,9 +7,14 @@ import { throwIfCancelled } from "../sync/driveRequests";
  *   fraction: number }) => void} [onProgress] `fraction` is that of the step.
  */
 
+/** Tells whether a progress `step` belongs to a backup, as opposed to a restore. */
 export const isBackupStep = (step) => step === "checking" || step === "backingUp";
 
-/** Each report is also a cancellation point: it throws DRIVE_CANCELLED once `signal` is aborted. */
+/**
+ * Each report is also a cancellation point: it throws DRIVE_CANCELLED once `signal` is aborted.
+ * @param {TaskOptions} options
+ * @param {number} fraction From 0 to 1.
+ */
 export const reportProgress = ({ signal, onProgress }, step, fraction) => {
   throwIfCancelled({ signal });
   onProgress?.({ step, fraction });

@@ -45,6 +45,7 @@ const switchGeneration = (context, { generation, expectedSeq }) =>
  * Runs `fillDatabase(name)` on a new file beside the live database and, if it succeeds, makes that
  * file the live one. The replaced database stays as a safety copy until the next replacement. The
  * caller then reopens the business data.
+ * @param {(name: string) => Promise<void>} fillDatabase
  */
 export const replaceDatabase = async (context, { signal }, fillDatabase) => {
   const { sqlite, database } = context;

@@ -84,4 +84,5 @@ export const installStagedPhotos = async ({ files }) => {
   }
 };
 
+/** Deletes the staging directory of `unpackBackup`. */
 export const removeStagedPhotos = ({ files }) => files.remove(STAGING_DIRECTORY);

@@ -22,6 +22,11 @@ export const createZip = (entries) => {
   });
 };
 
+/**
+ * Throws BACKUP_DAMAGED if `bytes` is not a zip archive.
+ * @param {Uint8Array} bytes
+ * @returns {Promise<JSZip>}
+ */
 export const openZip = (bytes) =>
   JSZip.loadAsync(bytes).catch((error) => {
     throw createDamageError(error.message);

@@ -17,7 +17,10 @@ const AUTO_LOCK_MINUTES_RANGE = { minimum: 1, maximum: 60 };
 const INVOICE_PREFIX_PATTERN = new RegExp(`^[A-Z0-9]{1,${MAX_INVOICE_PREFIX_LENGTH}}$`);
 const UPI_ID_PATTERN = /^[a-z0-9._-]{2,200}@[a-z][a-z0-9.]{1,49}$/;
 
-/** Accepts basis points from 0% to 100%. */
+/**
+ * Accepts basis points from 0% to 100%.
+ * @param {number} basisPoints An integer; 1800 is 18%.
+ */
 export const validateRate = (basisPoints, field) => {
   if (!Number.isInteger(basisPoints) || basisPoints < 0 || basisPoints > BASIS_POINTS_PER_WHOLE) {
     throw new RuleError("RATE_OUT_OF_RANGE", {}, field);

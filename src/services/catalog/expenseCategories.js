@@ -42,6 +42,7 @@ const requireCategory = async (reader, accountId) => {
   if (account.isBuiltIn) throw new RuleError("CHOICE_REQUIRED", {}, "accountId");
 };
 
+/** Inserts the expense categories that a new business starts with. */
 export const insertStarterExpenseCategories = (transaction) =>
   insertCategories(transaction, STARTER_CATEGORY_NAMES);
 

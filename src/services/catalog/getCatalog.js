@@ -35,13 +35,21 @@ export const getCatalog = (context, { shouldIncludeInactive = false } = {}) =>
     return { services, garmentTypes, prices };
   });
 
-/** Returns a garment type's own price under a service, in paise, or null if it has none. */
+/**
+ * Returns a garment type's own price under a service, in paise, or null if it has none.
+ * @param {object} catalog From `getCatalog`.
+ * @returns {?number}
+ */
 export const findOwnPrice = (catalog, serviceId, garmentTypeId) =>
   catalog.prices.find(
     (price) => price.serviceId === serviceId && price.garmentTypeId === garmentTypeId,
   )?.pricePaise ?? null;
 
-/** Returns the list price in paise: the garment type's own price, else the service's default. */
+/**
+ * Returns the list price in paise: the garment type's own price, else the service's default.
+ * @param {object} catalog From `getCatalog`.
+ * @returns {number}
+ */
 export const getListPrice = (catalog, serviceId, garmentTypeId) =>
   findOwnPrice(catalog, serviceId, garmentTypeId) ??
   catalog.services.find((service) => service.id === serviceId).defaultPricePaise;

@@ -33,14 +33,17 @@ const DUES_ERROR_CODES = {
   NUMBER_TOO_LARGE: "DUES_TOO_LARGE",
 };
 
+/** Returns a cell's normalized text without its formula escape, or throws TEXT_TOO_LONG. */
 export const parseTextCell = (cell) =>
   validateLength(normalizeText(cell).replace(FORMULA_ESCAPE, ""), MAX_NOTE_LENGTH);
 
 /** Tells whether `text` stands for an empty cell, as "-" and "N/A" do. */
 export const isPlaceholder = (text) => PLACEHOLDER.test(text);
 
+/** Returns the first `MAX_CELL_VALUE_COUNT` strings of a cell that holds several values. */
 export const splitValues = (text) => text.split(VALUE_SEPARATOR, MAX_CELL_VALUE_COUNT);
 
+/** As `validateName`; throws NAME_UNREADABLE for text that was saved in a lossy encoding. */
 export const parseNameCell = (text) => {
   if (UNREADABLE_NAME.test(text)) throw new RuleError("NAME_UNREADABLE");
   return validateName(text);

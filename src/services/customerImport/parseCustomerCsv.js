@@ -106,7 +106,7 @@ export function* parseCustomerRows({ columns, rows }, { shouldReadDetails = fals
 }
 
 /**
- * Reads customers from a CSV file as Excel, Google Sheets or Google Contacts saves it. Each data row
+ * Reads customers from the CSV export of a spreadsheet or of Google Contacts. Each data row
  * gives either a customer or an error. A file that cannot be read gives one error and no customers.
  * @param {string} text
  * @param {object} [options] As for `parseCustomerRows`.

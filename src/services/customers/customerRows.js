@@ -55,7 +55,10 @@ export const getCustomerRow = async (reader, customerId) => {
   return { ...customer, isArchived: customer.isArchived || customer.deletedAt !== null };
 };
 
-/** Returns `{ id, name, isArchived }` of the customer with these ten digits, or null. */
+/**
+ * Returns `{ id, name, isArchived }` of the customer with these ten digits, or null.
+ * @returns {Promise<?{ id: string, name: string, isArchived: boolean }>}
+ */
 export const findCustomerRowByPhone = (reader, phone) =>
   reader.get(
     `SELECT id, name, ${CUSTOMER_IS_ARCHIVED} is_archived FROM customers customer

@@ -69,6 +69,7 @@ export const listCustomers = (context, { searchText = "", filter = "active", cur
  * Returns a `customers` row with `owedPaise`, `refundDuePaise`, `orderCount`, `billedPaise`,
  * `hasHistory`, `lastOrderId` (the latest order that is not cancelled, or null) and
  * `openingBalance` (the summary of their old dues in the active store, or null).
+ * @param {{ customerId: string }} input
  */
 export const getCustomer = (context, { customerId }) =>
   runRead(context, PERMISSIONS.serveCustomers, async (reader) => ({

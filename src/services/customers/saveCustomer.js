@@ -49,7 +49,10 @@ export const setCustomerArchived = (context, { customerId, isArchived }) =>
     return setArchivedState(transaction, id, isArchived);
   });
 
-/** Deletes a customer; throws CUSTOMER_HAS_ORDERS if they have any, cancelled ones included. */
+/**
+ * Deletes a customer; throws CUSTOMER_HAS_ORDERS if they have any, cancelled ones included.
+ * @param {{ customerId: string }} input
+ */
 export const deleteCustomer = (context, { customerId }) =>
   runWrite(context, PERMISSIONS.amendRecords, async (transaction) => {
     const { id, name } = await getCustomerRow(transaction, customerId);

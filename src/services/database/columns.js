@@ -12,6 +12,7 @@ const memoize = (compute) => {
   };
 };
 
+/** Converts a column name to a property name: "order_id" gives "orderId". */
 export const convertToCamelCase = (name) =>
   name.replace(/_([a-z0-9])/g, (match, character) => character.toUpperCase());
 

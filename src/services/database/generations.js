@@ -3,6 +3,7 @@
 // during a restore leaves either the old data or the new.
 export const GENERATION_DIRECTORY = "generations";
 
+/** Returns the file name of a generation, which is an integer from 0. */
 export const getDatabaseName = (generation) =>
   generation === 0 ? "kalaf.db" : `kalaf-${generation}.db`;
 

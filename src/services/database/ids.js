@@ -15,7 +15,11 @@ export const createId = ({ clock, random }) =>
 export const deriveId = (...parts) =>
   removeHyphens(createNameBasedUuid(parts.join("/"), ID_NAMESPACE));
 
-/** Returns `deriveId(kind, key)`, derived again from itself for as long as `isUsed(id)` holds. */
+/**
+ * Returns `deriveId(kind, key)`, derived again from itself for as long as `isUsed(id)` holds.
+ * @param {(id: string) => Promise<boolean>} isUsed
+ * @returns {Promise<string>}
+ */
 export const deriveUnusedId = async (kind, key, isUsed) => {
   let id = deriveId(kind, key);
   while (await isUsed(id)) id = deriveId(kind, id);

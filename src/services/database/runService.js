@@ -11,6 +11,8 @@ const createReader = async (context, executor, permission) => {
 /**
  * Checks `permission`, then runs `work(reader)` in the database queue. The reader is the context
  * plus `all`, `get`, `staff`, `now` (epoch ms) and `today` (business date).
+ * @param {object} permission A value of `PERMISSIONS`.
+ * @returns {Promise<*>} The result of `work`.
  */
 export const runRead = (context, permission, work) =>
   context.database.read(async (executor) =>

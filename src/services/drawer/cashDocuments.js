@@ -22,6 +22,7 @@ const getEarliestDate = (...dates) => dates.filter(Boolean).sort()[0];
 /**
  * Saves `detail` as a new document. `input` carries `explainsDrawerDifference`. Cash that explains
  * a count moved before it, so the document is dated no later than that count.
+ * @param {{ sourceType: "expense" | "transfer", detail: object }} document
  */
 export const createCashDocument = async (transaction, { sourceType, detail }, input) => {
   const amountPaise = calculateCashIn(sourceType, detail);

@@ -15,23 +15,35 @@ const buildPdfInput = async (context, input) => {
   return { html: renderInvoicePage(content), fileName: `${content.number}.pdf` };
 };
 
-/** Prints on the thermal printer, and resolves to that printer. */
+/**
+ * Prints on the thermal printer, and resolves to that printer.
+ * @param {object} input As for `getInvoiceContent`.
+ */
 export const printInvoiceReceipt = async (context, input) => {
   const content = await getInvoiceContent(context, input);
   return printSlips(context, (paper) => [layOutInvoiceReceipt(content, paper)]);
 };
 
-/** Opens the system's print dialog. `pageName` is "A4" or "A5". */
+/**
+ * Opens the system's print dialog. `pageName` is "A4" or "A5".
+ * @param {object} input As for `getInvoiceContent`, with `pageName`.
+ */
 export const printInvoicePage = async (context, { pageName, ...input }) => {
   const content = await getInvoiceContent(context, input);
   await context.printer.printHtml(renderInvoicePage(content, pageName), pageName);
 };
 
-/** Opens the share sheet with an A4 PDF. */
+/**
+ * Opens the share sheet with an A4 PDF.
+ * @param {object} input As for `getInvoiceContent`.
+ */
 export const shareInvoicePdf = async (context, input) =>
   sharePdf(context, await buildPdfInput(context, input));
 
-/** Opens `channel` with a summary in `language` for the customer. E-mail also attaches the PDF. */
+/**
+ * Opens `channel` with a summary in `language` for the customer. E-mail also attaches the PDF.
+ * @param {object} input As for `getInvoiceContent`, with the `channel` of `sendMessage`.
+ */
 export const sendInvoice = async (context, { channel, language, ...input }) => {
   const t = getTranslator(language);
   const content = await getInvoiceContent(context, { ...input, language });

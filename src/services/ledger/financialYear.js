@@ -5,6 +5,7 @@ import { listAccountMovements } from "./balances";
 /** No entry closes a year, so this row is computed and has no account behind it. */
 export const EARLIER_PROFIT = { computedName: "earlierProfit", name: "Profit of earlier years" };
 
+/** Tells whether an `accounts` row belongs in Profit & Loss. */
 export const isProfitAccount = ({ type }) => type === "income" || type === "expense";
 
 /**

@@ -42,7 +42,7 @@ const postReversal = async (transaction, reversal, options) => {
 
 /**
  * The only writer of reversals. Afterwards the document's entries net to its current revision.
- * Idempotent; call it in every transaction that revises a document or merges any of its rows.
+ * Idempotent. A transaction that adds rows of a revised document, local or synced, must call it.
  * @param {string} sourceId The document's id.
  */
 export const reconcilePostings = async (transaction, sourceId) => {

@@ -6,7 +6,10 @@ import { validateDate } from "../validation";
 export const getDefaultDueDate = (business, today, isExpress) =>
   addDays(today, isExpress ? business.expressTurnaroundDays : business.turnaroundDays);
 
-/** Accepts `today` and later dates. */
+/**
+ * Accepts `today` and later dates.
+ * @param {string} dueDate "YYYY-MM-DD", as is `today`.
+ */
 export const validateDueDate = (dueDate, today) => {
   if (validateDate(dueDate, "dueDate") < today) {
     throw new RuleError("DUE_DATE_IN_PAST", {}, "dueDate");

@@ -2,7 +2,11 @@ import { sumBy } from "../../utils/collections";
 import { BASIS_POINTS_PER_WHOLE, THOUSANDTHS_PER_UNIT } from "../../utils/decimal";
 import { multiplyAndRound } from "../../utils/money";
 
-/** Returns quantity × unit price in paise, rounded half up. */
+/**
+ * Returns quantity × unit price in paise, rounded half up.
+ * @param {{ quantityThousandths: number, unitPricePaise: number }} line
+ * @returns {number}
+ */
 export const calculateLineAmount = ({ quantityThousandths, unitPricePaise }) =>
   multiplyAndRound(unitPricePaise, quantityThousandths, THOUSANDTHS_PER_UNIT);
 

@@ -79,6 +79,7 @@ const DENSE_MATCHES = {
  * Returns a page of the orders that match `text`, newest first. Any part of a customer's name or
  * phone number matches, and any part of an open order's number. Orders with exactly this tag code
  * or invoice number lead the first page, marked `isExactMatch`.
+ * @returns {Promise<{ rows: object[], nextCursor: * }>}
  */
 export const searchOrders = async (reader, text, scope, cursor) => {
   const { namePattern, phoneDigits } = parseCustomerSearch(text);

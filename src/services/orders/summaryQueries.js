@@ -9,7 +9,7 @@ const LATEST_INVOICE_ID = `(
   ORDER BY created_at DESC, device_id DESC LIMIT 1
 )`;
 
-/** A garment's stage is the highest among its events that are not revoked, or Received. */
+/** Gives each garment the furthest stage of its unrevoked events; Received if it has none. */
 export const SELECT_GARMENTS = `
   WITH marks AS (
     SELECT event.order_id, tag.value tag_code, event.stage, event.created_at,

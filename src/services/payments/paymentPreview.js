@@ -4,7 +4,10 @@ import { allocateOldestFirst } from "./recordPayment";
 
 const TENDER_STEPS_PAISE = [5000, 10000, 50000];
 
-/** Returns the round amounts above `amountPaise` that a customer is likely to hand over. */
+/**
+ * Returns the round amounts above `amountPaise` that a customer is likely to hand over.
+ * @returns {number[]} In paise.
+ */
 export const suggestTenderedAmounts = (amountPaise) => {
   const amounts = TENDER_STEPS_PAISE.map((step) => Math.ceil(amountPaise / step) * step);
   return [...new Set(amounts)].filter((tenderedPaise) => tenderedPaise > amountPaise);

@@ -42,7 +42,10 @@ export const insertPayment = (transaction, { orderId, storeId }, { reason, ...co
     detail: { orderId, storeId, businessDate: transaction.today, ...columns },
   });
 
-/** Returns what `payments` rows of one store and date put into the drawer; negative for refunds. */
+/**
+ * Returns what `payments` rows of one store and date put into the drawer; negative for refunds.
+ * @returns {{ storeId: string, businessDate: string, amountPaise: number }}
+ */
 export const getCashMovement = (payments) => ({
   storeId: payments[0].storeId,
   businessDate: payments[0].businessDate,

@@ -92,7 +92,10 @@ const renderSection = ([[heading, total], ...rows]) =>
     rows: rows.map((cells) => ({ cells })),
   });
 
-/** Prints on the thermal printer, and resolves to that printer. */
+/**
+ * Prints on the thermal printer, and resolves to that printer.
+ * @param {{ businessDate?: string, storeId?: string }} input As for `getDaySummary`.
+ */
 export const printDaySummary = async (context, input) => {
   const { businessName, storeName, title, date, sections } = await getSummaryContent(
     context,
@@ -107,7 +110,10 @@ export const printDaySummary = async (context, input) => {
   return printSlips(context, () => [blocks]);
 };
 
-/** Opens the share sheet with an A4 PDF. */
+/**
+ * Opens the share sheet with an A4 PDF.
+ * @param {{ businessDate?: string, storeId?: string }} input As for `getDaySummary`.
+ */
 export const shareDaySummaryPdf = async (context, input) => {
   const { businessName, storeName, title, date, sections } = await getSummaryContent(
     context,

@@ -32,7 +32,10 @@ export const printStickers = async (context, input) => {
   return printSlips(context, () => stickers.map(layOutStickerSlip));
 };
 
-/** Shares stickers as a PDF of A4 sheets. `input` is that of `getStickers`. */
+/**
+ * Shares stickers as a PDF of A4 sheets. `input` is that of `getStickers`.
+ * @param {{ orderId: string, tagCode?: string }} input
+ */
 export const shareStickersPdf = async (context, input) => {
   const sheet = await getStickers(context, input);
   await sharePdf(context, {

@@ -37,7 +37,10 @@ export const getPrinterSettings = async (context) => {
   return readPrinterSettings(context.storage);
 };
 
-/** Stores `changes`, a part of `PrinterSettings`. The database queue orders overlapping calls. */
+/**
+ * Stores `changes`, a part of `PrinterSettings`. The database queue orders overlapping calls.
+ * @param {Partial<PrinterSettings>} changes
+ */
 export const updatePrinterSettings = (context, changes) =>
   runRead(context, PERMISSIONS.serveCustomers, async ({ storage }) => {
     const settings = { ...(await readPrinterSettings(storage)), ...changes };

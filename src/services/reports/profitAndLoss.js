@@ -2,7 +2,10 @@ import { sumBy } from "../../utils/collections";
 import { listAccountMovements } from "../ledger/balances";
 import { runReport } from "./scope";
 
-/** Returns the result of `getProfitAndLoss` from the rows of `listAccountMovements`. */
+/**
+ * Returns the result of `getProfitAndLoss` from the rows of `listAccountMovements`.
+ * @returns {{ salesPaise: number, expenses: object[], expensesPaise: number, profitPaise: number }}
+ */
 export const calculateProfitAndLoss = (movements) => {
   const salesPaise = sumBy(
     movements.filter((account) => account.type === "income"),

@@ -12,7 +12,10 @@ import { PERMISSIONS } from "../permissions";
 export const IN_STORE = "($storeId IS NULL OR store_id = $storeId)";
 export const IN_SCOPE = `business_date BETWEEN $fromDate AND $toDate AND ${IN_STORE}`;
 
-/** Runs `work(reader, scope)` for an owner. `scope` holds the SQL parameters of `IN_SCOPE`. */
+/**
+ * Runs `work(reader, scope)` for an owner. `scope` holds the SQL parameters of `IN_SCOPE`.
+ * @param {ReportInput} input
+ */
 export const runReport = (context, input, work) =>
   runRead(context, PERMISSIONS.manageBusiness, (reader) =>
     work(reader, { ...getDateBounds(input), storeId: input.storeId ?? null }),

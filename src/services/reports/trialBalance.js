@@ -2,7 +2,10 @@ import { sumBy } from "../../utils/collections";
 import { listYearMovements } from "../ledger/financialYear";
 import { runReport } from "./scope";
 
-/** Puts a balance (debits minus credits) on its side. */
+/**
+ * Puts a balance (debits minus credits) on its side.
+ * @returns {{ debitPaise: number, creditPaise: number }}
+ */
 export const splitBalance = (balancePaise) => ({
   debitPaise: Math.max(balancePaise, 0),
   creditPaise: Math.max(-balancePaise, 0),

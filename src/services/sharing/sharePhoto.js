@@ -6,7 +6,10 @@ import { getPhotoPath } from "../photos/photoRows";
 import { RuleError } from "../RuleError";
 import { shareFile } from "./shareFiles";
 
-/** Opens the share sheet with a saved damage photo, named for its invoice, kind and date. */
+/**
+ * Opens the share sheet with a saved damage photo, named for its invoice, kind and date.
+ * @param {{ photoId: string }} input
+ */
 export const sharePhoto = async (context, { photoId }) => {
   const photo = await runRead(context, PERMISSIONS.serveCustomers, (reader) =>
     reader.get(

@@ -96,7 +96,10 @@ const renderStatementBody = (statement, sender, locale) => {
   ];
 };
 
-/** Opens the share sheet with a PDF. `input` is that of `getCustomerStatement`. */
+/**
+ * Opens the share sheet with a PDF. `input` is that of `getCustomerStatement`.
+ * @param {{ customerId: string, fromDate?: string, toDate?: string }} input
+ */
 export const shareStatementPdf = async (context, input) => {
   const statement = await getCustomerStatement(context, input);
   const { sender, locale } = await runRead(context, PERMISSIONS.serveCustomers, async (reader) => ({

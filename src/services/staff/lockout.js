@@ -36,6 +36,7 @@ export const getRemainingLockoutMs = async (reader, subjectId) => {
   return Math.max(0, Math.ceil(lockoutMs - (monotonicMs - startTimes.get(subjectId))));
 };
 
+/** Resets the count of failed attempts of `subjectId`, which ends any lockout. */
 export const clearFailures = (transaction, subjectId) =>
   transaction.run("DELETE FROM pin_attempts WHERE staff_id = ?", [subjectId]);
 

@@ -17,7 +17,10 @@ const validatePin = (text) => {
   return pin;
 };
 
-/** Validates a new PIN and returns its `staff` columns. */
+/**
+ * Validates a new PIN and returns its `staff` columns.
+ * @returns {Promise<{ pinSalt: string, pinHash: string }>}
+ */
 export const hashPin = async (context, pin) => {
   const { salt, hash } = await hashSecret(context, validatePin(pin));
   return { pinSalt: salt, pinHash: hash };

@@ -44,7 +44,10 @@ export const signInToDrive = async (context) => {
   return { accountEmail, businesses, isBusinessMissing };
 };
 
-/** Starts syncing with the account that `signInToDrive` returned. */
+/**
+ * Starts syncing with the account that `signInToDrive` returned.
+ * @param {{ accountEmail: string }} input
+ */
 export const enableSync = async (context, { accountEmail }) => {
   await requireOwnerIfSetUp(context);
   await context.storage.setItem(ACCOUNT_EMAIL_KEY, accountEmail);

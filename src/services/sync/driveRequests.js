@@ -8,7 +8,10 @@ export const throwIfCancelled = ({ signal }) => {
   if (signal?.aborted) throw new DriveError(DRIVE_ERROR_CODES.cancelled, "signal was aborted");
 };
 
-/** Returns a file's bytes, or null if it has been deleted. */
+/**
+ * Returns a file's bytes, or null if it has been deleted.
+ * @returns {Promise<?Uint8Array>}
+ */
 export const downloadIfExists = async ({ drive, signal }, fileId) => {
   try {
     return await drive.download(fileId, { signal });

@@ -1,5 +1,5 @@
-// While the file named by `marker_file_id` exists, Drive has not been emptied since this database
-// enqueued all its rows. Its content is the business name, which a joining phone shows.
+// A database uploads a marker when it enqueues all its rows, so a missing marker means that Drive
+// may lack them. Its content is the business name, which a joining phone shows.
 import { createId } from "../database/ids";
 import { downloadIfExists } from "./driveRequests";
 import { enqueueAllRows } from "./enqueueAllRows";

@@ -18,7 +18,10 @@ const UTGST_STATE_CODES = ["04", "26", "31", "35", "38", "97"];
 
 const getStateCode = (gstin) => gstin.slice(0, 2);
 
-/** Returns the rate that a business charges; a composition seller may not collect tax. */
+/**
+ * Returns the rate that a business charges; a composition seller may not collect tax.
+ * @returns {number} In basis points.
+ */
 export const getChargedTaxRate = ({ isComposition, taxRateBasisPoints }) =>
   isComposition ? 0 : taxRateBasisPoints;
 

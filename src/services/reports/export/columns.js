@@ -3,6 +3,7 @@ import dayjs from "dayjs";
 import { formatPercent } from "../../../utils/decimal";
 import { formatPaiseWithoutSymbol, PAISE_PER_RUPEE } from "../../../utils/money";
 
+/** Formats "2027-01-09" as "9 Jan 2027". */
 export const formatExportDate = (date) => dayjs(date).format("D MMM YYYY");
 
 const keepValue = (value) => value;

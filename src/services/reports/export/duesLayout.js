@@ -21,6 +21,7 @@ const summarizeExcessRows = (rows) => {
   return [...rows.slice(0, MAX_PDF_ROW_COUNT), { name, ...sumFields(excessRows, DUES_FIELDS) }];
 };
 
+/** Arranges `getCustomerDues` as the `figures` and `tables` of a `ReportLayout`. */
 export const buildDuesLayout = async (context, input) => {
   const { rows, totals } = await getCustomerDues(context, input);
   return {

@@ -25,6 +25,7 @@ const listSectionRows = (name, { rows, totalPaise }) => [
   ...rows,
 ];
 
+/** Arranges `getProfitAndLoss` as the `figures` and `tables` of a `ReportLayout`. */
 export const buildProfitAndLossLayout = async (context, input) => {
   const report = await getProfitAndLoss(context, input);
   const { salesPaise, expenses, expensesPaise, profitPaise } = report;
@@ -46,6 +47,7 @@ export const buildProfitAndLossLayout = async (context, input) => {
   };
 };
 
+/** Arranges `getBalanceSheet` as the `tables` of a `ReportLayout`. */
 export const buildBalanceSheetLayout = async (context, input) => {
   const { assets, liabilities, equity } = await getBalanceSheet(context, input);
   const rows = [
@@ -75,6 +77,7 @@ const flattenSides = ({ opening, movement, closing }) => ({
   closingCreditPaise: closing.creditPaise || null,
 });
 
+/** Arranges `getTrialBalance` as the `tables` of a `ReportLayout`. */
 export const buildTrialBalanceLayout = async (context, input) => {
   const report = await getTrialBalance(context, input);
   const rows = report.rows.map(({ code, name, openingPaise, closingPaise, ...movement }) => ({

@@ -68,6 +68,7 @@ const isLongPeriod = ({ fromDate, toDate }, { totals }) =>
   countDays(fromDate, toDate) >= MAX_ITEMIZED_DAY_COUNT ||
   totals.invoiceCount + totals.creditNoteCount > MAX_PDF_ROW_COUNT;
 
+/** Arranges a period's sales as the `tables` of a `ReportLayout`, with `figures` for a PDF. */
 export const buildSalesLayout = async (context, input) => {
   if (input.format === "csv") {
     const readRows = (onBatch) =>

@@ -102,6 +102,7 @@ const buildPayableTable = ({ openingPaise, paidPaise, closingPaise }, chargedPai
   note: "Input tax credit is not included.",
 });
 
+/** Arranges `getTaxReport` as the `figures` and `tables` of a `ReportLayout`. */
 export const buildTaxLayout = async (context, input) => {
   const { rates, totals, payable, gstr1, stateTaxName } = await getTaxReport(context, input);
   const taxColumns = createTaxColumns(stateTaxName);
