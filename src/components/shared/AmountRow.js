@@ -1,10 +1,8 @@
 import { StyleSheet, View } from "react-native";
 
-import { radii, spacing, tones, TOUCH_TARGET } from "../../styles/theme";
+import { radii, spacing, tones } from "../../styles/theme";
 import { formatPaise } from "../../utils/money";
-import Icon from "./Icon";
 import Text from "./Text";
-import Touchable from "./Touchable";
 
 const TEXT_VARIANTS = {
   normal: "small",
@@ -19,14 +17,14 @@ const AmountRow = ({
   value = formatPaise(amountPaise),
   emphasis = "normal",
   tone = emphasis === "highlight" ? "coral" : "default",
-  onPress,
 }) => {
   const rowStyle = [
     styles.row,
     emphasis === "highlight" && [styles.highlight, { backgroundColor: tones[tone].tint }],
   ];
-  const content = (
-    <>
+
+  return (
+    <View style={rowStyle}>
       <Text variant={TEXT_VARIANTS[emphasis]} tone={tone} style={styles.label}>
         {label}
       </Text>
@@ -39,16 +37,7 @@ const AmountRow = ({
       >
         {value}
       </Text>
-    </>
-  );
-
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={[rowStyle, styles.pressable]}>
-      {content}
-      <Icon name="chevron-right" size={18} tone="muted" />
-    </Touchable>
-  ) : (
-    <View style={rowStyle}>{content}</View>
+    </View>
   );
 };
 
@@ -60,7 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     borderRadius: radii.sm,
   },
-  pressable: { minHeight: TOUCH_TARGET },
   label: { flex: 1 },
   value: { maxWidth: "65%" },
 });

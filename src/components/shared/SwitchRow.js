@@ -6,12 +6,11 @@ import Text from "./Text";
 import Touchable from "./Touchable";
 
 // The whole row is the control; the switch only shows its state.
-const SwitchRow = ({ label, description, value, onChange, isDisabled }) => (
+const SwitchRow = ({ label, description, value, onChange }) => (
   <Touchable
     role="switch"
     label={label}
     isSelected={value}
-    isDisabled={isDisabled}
     onPress={() => onChange(!value)}
     style={styles.row}
   >
@@ -24,7 +23,7 @@ const SwitchRow = ({ label, description, value, onChange, isDisabled }) => (
       )}
     </View>
     <View aria-hidden style={styles.indicator}>
-      <Switch value={Boolean(value)} disabled={isDisabled} />
+      <Switch value={Boolean(value)} />
     </View>
   </Touchable>
 );
