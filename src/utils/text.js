@@ -19,3 +19,6 @@ export const normalizeText = (text) =>
 
 /** As `normalizeText`, with each run of white space collapsed to one space. */
 export const normalizeLine = (text) => normalizeText(text).replace(/\s+/g, " ");
+
+/** Joins the non-empty `parts` into one line: "Shirt · Dry clean". */
+export const joinDetails = (parts) => parts.filter(Boolean).join(" · ");

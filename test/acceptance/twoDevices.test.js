@@ -1,17 +1,12 @@
 import { renderAsync, screen } from "@testing-library/react-native";
 
 import App from "../../src/App";
+import { openBackupScreen } from "../components/backup/openBackupScreen";
 import { createFilePhone, createSecondAdapters } from "../support/backups";
 import { renderApp, renderFirstRun } from "../support/renderApp";
 
 // The test launches the app four times.
 jest.setTimeout(180_000);
-
-const openBackupScreen = async (app) => {
-  await app.tap("More");
-  await app.tap("Settings");
-  await app.tap("Backup & sync");
-};
 
 describe("two devices", () => {
   it("should show a customer created on A on B once both have synced (check 11)", async () => {

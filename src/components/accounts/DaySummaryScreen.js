@@ -7,6 +7,7 @@ import { translateName } from "../../locales/translateName";
 import { PERMISSIONS } from "../../services/permissions";
 import { PAYMENT_METHOD_ICONS } from "../../styles/theme";
 import { formatPaise, formatPaiseCompact } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 import PrintDaySummaryButton from "../printing/PrintDaySummaryButton";
 import {
   AmountRow,
@@ -83,9 +84,7 @@ const DaySummary = ({ summary }) => {
   const personRows = summary.people.map((row) => ({ ...row, label: row.name }));
   const expenseRows = summary.expenses.map((row) => ({
     ...row,
-    label: [translateName(t, row.name), t(`accounts.names.${row.paidFrom}`), row.note]
-      .filter(Boolean)
-      .join(" · "),
+    label: joinDetails([translateName(t, row.name), t(`accounts.names.${row.paidFrom}`), row.note]),
   }));
   const cashRows = [
     { label: t("accounts.daySummary.openingCash"), amountPaise: summary.openingCashPaise },

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useAccountName } from "../../hooks/accounts";
 import { spacing, TOUCH_TARGET } from "../../styles/theme";
 import { formatPaiseWithoutSymbol } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 import { Badge, Card, Divider, Icon, Row, Text, Touchable } from "../shared";
 import { describeDocument } from "./describeDocument";
 
@@ -59,7 +60,7 @@ const JournalEntryCard = ({ entry, selectedAccountId, onOpenSource, onOpenLinked
           <Icon name="chevron-right" size={18} tone="muted" />
         </Row>
         <Text variant="caption" tone="secondary" numberOfLines={2}>
-          {details.filter(Boolean).join(" · ")}
+          {joinDetails(details)}
         </Text>
         <Divider style={styles.divider} />
         <LineRow

@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { useFormat } from "../../hooks/format";
 import { formatPaise } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 import { Card, Row, Text } from "../shared";
 
 /** A row of `getCustomerStatement`. */
@@ -19,7 +20,7 @@ const StatementRow = ({ row, onPress }) => {
     <Card isCompact onPress={onPress} style={styles.card}>
       <Row>
         <Text variant="bodyStrong" style={styles.main}>
-          {titleParts.filter(Boolean).join(" · ")}
+          {joinDetails(titleParts)}
         </Text>
         <Text variant="bodyStrong" tone={amountPaise < 0 ? "success" : "default"} isTabular>
           {formatPaise(amountPaise)}
@@ -27,7 +28,7 @@ const StatementRow = ({ row, onPress }) => {
       </Row>
       <Row align="flex-start">
         <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.main}>
-          {[formatShortDate(row.businessDate), ...numbers].join(" · ")}
+          {joinDetails([formatShortDate(row.businessDate), ...numbers])}
         </Text>
         <Text variant="caption" tone="secondary" isTabular>
           {t("customers.statement.balance", { balancePaise })}

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
 import { useImportPhoto } from "../../hooks/photos";
 import { translateName } from "../../locales/translateName";
+import { joinDetails } from "../../utils/text";
 import DamageCapture from "../photos/DamageCapture";
 import { Sheet } from "../shared";
 import { getItemName } from "./lineText";
@@ -23,7 +24,7 @@ const LineCameraSheet = ({ lineKey, onClose }) => {
   return (
     <Sheet
       title={t("photos.title")}
-      subtitle={[getItemName(t, line), translateName(t, line.serviceName)].join(" · ")}
+      subtitle={joinDetails([getItemName(t, line), translateName(t, line.serviceName)])}
       isTall
       isScrollable={false}
       hasChanges={hasUnsavedPhoto}

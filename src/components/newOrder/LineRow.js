@@ -9,6 +9,7 @@ import { calculateLineAmount } from "../../services/orders/invoiceTotals";
 import { spacing } from "../../styles/theme";
 import { THOUSANDTHS_PER_UNIT } from "../../utils/decimal";
 import { formatPaiseCompact } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 import { Chip, Icon, Row, Stepper, Text, Touchable, useToast } from "../shared";
 import LineSheet from "./LineSheet";
 import { formatLineQuantity, getItemName } from "./lineText";
@@ -26,13 +27,11 @@ const LineRemark = ({ icon, text }) => (
 const describeLine = (t, line) => {
   const { pieceCount } = countPieces(line);
   const hasOwnPieceCount = line.unit === "kg" ? pieceCount > 1 : line.piecesPerGarment > 1;
-  return [
+  return joinDetails([
     translateName(t, line.serviceName),
     `${formatLineQuantity(t, line)} × ${formatPaiseCompact(line.unitPricePaise)}`,
     hasOwnPieceCount && t("common.pieceCount", { count: pieceCount }),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
 };
 
 const LineRow = ({ lineKey }) => {

@@ -6,6 +6,7 @@ import { StyleSheet } from "react-native";
 import { useFormat } from "../../hooks/format";
 import { spacing } from "../../styles/theme";
 import { getBusinessDate } from "../../utils/dates";
+import { joinDetails } from "../../utils/text";
 import { Card, Row, StageBadge, Text } from "../shared";
 import ExpressBadge from "./ExpressBadge";
 
@@ -51,7 +52,7 @@ const OrderRow = ({ order, isCustomerHidden }) => {
       </Row>
       <Row gap={spacing.sm}>
         <Text variant="small" tone="secondary" style={styles.main}>
-          {details.filter(Boolean).join(" · ")}
+          {joinDetails(details)}
         </Text>
         <StageBadge stage={order.status === "cancelled" ? "cancelled" : order.stage} />
       </Row>

@@ -1,4 +1,5 @@
 import { translateName } from "../../locales/translateName";
+import { joinDetails } from "../../utils/text";
 
 /** Returns "Saree", or "Bag of 12 pieces" for the single tag of a line priced by weight. */
 export const formatGarmentName = (t, { garmentName, serviceName, isBag, linePieceCount }) =>
@@ -8,4 +9,4 @@ export const formatGarmentName = (t, { garmentName, serviceName, isBag, linePiec
 
 /** Returns "Saree · Dry clean". */
 export const formatGarmentTitle = (t, garment) =>
-  [...new Set([formatGarmentName(t, garment), translateName(t, garment.serviceName)])].join(" · ");
+  joinDetails([...new Set([formatGarmentName(t, garment), translateName(t, garment.serviceName)])]);

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useFormat } from "../../hooks/format";
 import { spacing } from "../../styles/theme";
+import { joinDetails } from "../../utils/text";
 import { Text, Touchable } from "../shared";
 import PhotoImage from "./PhotoImage";
 
@@ -22,7 +23,7 @@ const PhotoRow = ({ photo, onPress }) => {
       <View style={styles.texts}>
         <Text variant="smallStrong">{t(`common.damageKinds.${photo.kind}`)}</Text>
         <Text variant="caption" tone="secondary" numberOfLines={2}>
-          {[photo.note, formatDateTime(photo.takenAt)].filter(Boolean).join(" · ")}
+          {joinDetails([photo.note, formatDateTime(photo.takenAt)])}
         </Text>
       </View>
     </Touchable>

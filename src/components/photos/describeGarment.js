@@ -1,6 +1,7 @@
 import { translateName } from "../../locales/translateName";
 import { formatTagCode } from "../../utils/tagCodes";
+import { joinDetails } from "../../utils/text";
 
 /** Returns "Saree · 7KQ4 M2XD". A bag weighed by the kg is named after its service. */
 export const describeGarment = (t, { garmentName, serviceName, tagCode }) =>
-  [translateName(t, garmentName ?? serviceName), formatTagCode(tagCode)].join(" · ");
+  joinDetails([translateName(t, garmentName ?? serviceName), formatTagCode(tagCode)]);

@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useSalesReport } from "../../hooks/reports";
+import { joinDetails } from "../../utils/text";
 import { AmountRow, ErrorBanner } from "../shared";
 import SalesDocumentList from "./SalesDocumentList";
 import TotalCard from "./TotalCard";
@@ -16,7 +17,7 @@ const SalesTotals = ({ totals }) => {
     <TotalCard
       label={t("reports.sales.total")}
       amountPaise={totals.totalPaise}
-      caption={counts.join(" · ")}
+      caption={joinDetails(counts)}
     >
       <AmountRow label={t("reports.sales.beforeTax")} amountPaise={totals.taxablePaise} />
       <AmountRow label={t("common.tax")} amountPaise={totals.taxPaise} />

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { formatPreferences } from "../../services/customers/preferences";
 import { getNextStage } from "../../services/garments/stages";
 import { spacing } from "../../styles/theme";
+import { joinDetails } from "../../utils/text";
 import NoteLine from "../orders/NoteLine";
 import { formatGarmentName } from "../orders/garmentNames";
 import { Button, ListRow } from "../shared";
@@ -21,13 +22,11 @@ const describeResult = (t, { outcome, garment, isOrderPacked }) => {
   if (outcome === "repeated") return t(`scan.repeated.${stage}`);
   if (outcome === "skipped") return t(`scan.skipped.${getNextStage(stage)}`);
   if (outcome === "cancelled") return t("scan.cancelled", { invoiceNo });
-  return [
+  return joinDetails([
     invoiceNo,
     isOrderPacked ? t("scan.orderPacked") : t("orders.piece", { pieceNumber, tagCount }),
     garment.isExpress && t("common.express"),
-  ]
-    .filter(Boolean)
-    .join(" · ");
+  ]);
 };
 
 const ScanResultRow = ({ result, onMarkSkipped }) => {
@@ -46,7 +45,7 @@ const ScanResultRow = ({ result, onMarkSkipped }) => {
         onPress={() => navigation.navigate("OrderDetail", { orderId, tagCode })}
       />
       {outcome === "marked" && (
-        <NoteLine text={instructions.filter(Boolean).join(" · ")} style={styles.attachment} />
+        <NoteLine text={joinDetails(instructions)} style={styles.attachment} />
       )}
       {outcome === "skipped" && (
         <Button

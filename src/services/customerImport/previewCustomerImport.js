@@ -1,6 +1,6 @@
 import { sumBy } from "../../utils/collections";
 import { yieldToEventLoop } from "../../utils/eventLoop";
-import { normalizeLine } from "../../utils/text";
+import { joinDetails, normalizeLine } from "../../utils/text";
 import { runRead } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
@@ -24,7 +24,7 @@ const readFileText = async (file) => {
 /** Returns the start of a row, by which the owner can recognize the customer. */
 const buildExcerpt = (columns, cells) => {
   const texts = cells.filter((cell, index) => columns[index]?.field !== null && cell.trim() !== "");
-  return normalizeLine(texts.join(" · ").slice(0, MAX_EXCERPT_LENGTH));
+  return normalizeLine(joinDetails(texts).slice(0, MAX_EXCERPT_LENGTH));
 };
 
 const parseTable = async (table, onProgress) => {

@@ -1,3 +1,4 @@
+import { joinDetails } from "../../utils/text";
 import { PREFERENCE_OPTIONS } from "./customerRows";
 
 /**
@@ -5,7 +6,8 @@ import { PREFERENCE_OPTIONS } from "./customerRows";
  * @param {{ starch?: string, packing?: string, fragrance?: string }} customer
  */
 export const formatPreferences = (t, customer) =>
-  Object.keys(PREFERENCE_OPTIONS)
-    .filter((field) => customer[field])
-    .map((field) => t(`customers.preferences.${field}.${customer[field]}`))
-    .join(" · ");
+  joinDetails(
+    Object.keys(PREFERENCE_OPTIONS)
+      .filter((field) => customer[field])
+      .map((field) => t(`customers.preferences.${field}.${customer[field]}`)),
+  );

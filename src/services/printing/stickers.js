@@ -1,5 +1,6 @@
 import { createLocale } from "../../locales/documentText";
 import { formatTagCode } from "../../utils/tagCodes";
+import { joinDetails } from "../../utils/text";
 import { getCustomerRow } from "../customers/customerRows";
 import { formatPreferences } from "../customers/preferences";
 import { runRead } from "../database/runService";
@@ -16,8 +17,6 @@ import { RuleError } from "../RuleError";
  * @property {{ text: string, value?: string }[]} rows Up to four; the first names the customer.
  */
 
-const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
-
 /**
  * Returns the stickers of an order's garments, or only that of `tagCode`.
  * @param {{ orderId: string, tagCode?: string }} input
@@ -33,10 +32,10 @@ export const getStickers = (context, { orderId, tagCode }) =>
     const { t, formatShortDate } = createLocale(order.dueDate);
     const date = formatShortDate(order.dueDate);
     const orderRow = { text: order.invoiceNo, value: t("documents:due", { date }) };
-    const instructions = joinParts(
+    const instructions = joinDetails([
       order.isExpress && t("common.express").toUpperCase(),
       formatPreferences(t, customer),
-    );
+    ]);
 
     const buildSticker = (garment, index) => {
       const position = { position: index + 1, tagCount: garments.length };
@@ -44,10 +43,10 @@ export const getStickers = (context, { orderId, tagCode }) =>
       const rows = [
         { text: customer.name, value: t("documents:sticker.position", position) },
         {
-          text: joinParts(
+          text: joinDetails([
             describeItem(t, garment),
             garment.isBag && t("common.pieceCount", { count }),
-          ),
+          ]),
         },
         orderRow,
         { text: instructions },

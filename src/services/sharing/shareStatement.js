@@ -1,5 +1,6 @@
 import { createLocale } from "../../locales/documentText";
 import { formatPaise, formatPaiseWithoutSymbol } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 import { getCustomerStatement } from "../customers/customerStatement";
 import { runRead } from "../database/runService";
 import { formatPartyLines } from "../invoices/parties";
@@ -33,7 +34,7 @@ const buildTableRows = (statement, { t, formatFullDate }) => {
   const buildRow = ({ businessDate, details, amountPaise, balancePaise }) => ({
     cells: [
       formatFullDate(businessDate),
-      details.filter(Boolean).join(" · "),
+      joinDetails(details),
       amountPaise > 0 && formatPaiseWithoutSymbol(amountPaise),
       amountPaise < 0 && formatPaiseWithoutSymbol(-amountPaise),
       formatPaiseWithoutSymbol(balancePaise),

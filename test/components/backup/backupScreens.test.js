@@ -17,15 +17,9 @@ import { createSampleOrder } from "../../support/builders";
 import { createAdapters, renderApp, renderFirstRun } from "../../support/renderApp";
 import { listDriveFiles } from "../../support/syncedPhones";
 import { createUserActions } from "../../support/userActions";
+import { openBackupScreen } from "./openBackupScreen";
 
 const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-
-const openBackupScreen = async (app) => {
-  await app.tap("More");
-  await app.tap("Settings");
-  await app.tap("Backup & sync");
-  return app;
-};
 
 /** On mobile data, so that no weekly backup starts. */
 const renderBackupScreen = async (phone) => {

@@ -5,6 +5,7 @@ import { useExclusiveAction } from "../../../hooks/exclusiveAction";
 import { formatPreferences } from "../../../services/customers/preferences";
 import { getOrderProgress } from "../../../services/garments/progress";
 import { spacing, TOUCH_TARGET } from "../../../styles/theme";
+import { joinDetails } from "../../../utils/text";
 import { Badge, Card, ProgressBar, Row, Text, Touchable } from "../../shared";
 import ExpressBadge from "../ExpressBadge";
 import NoteLine from "../NoteLine";
@@ -41,7 +42,7 @@ const ProgressCard = ({ order, onMarkStage }) => {
       )}
       <NoteLine
         icon="account-heart-outline"
-        text={[formatPreferences(t, customer), customer.notes].filter(Boolean).join(" · ")}
+        text={joinDetails([formatPreferences(t, customer), customer.notes])}
       />
       <NoteLine text={order.note} />
     </Card>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../../hooks/format";
 import { spacing, STAGE_APPEARANCE } from "../../../styles/theme";
 import { formatPaise } from "../../../utils/money";
+import { joinDetails } from "../../../utils/text";
 import { IconTile, Row, Text } from "../../shared";
 
 const VOIDED = { icon: "cash-remove", tone: "error" };
@@ -58,9 +59,9 @@ const HistoryRow = ({ entry, isGarmentCountShown }) => {
             </Text>
           )}
         </Row>
-        {details.length > 0 && <Text variant="small">{details.join(" · ")}</Text>}
+        {details.length > 0 && <Text variant="small">{joinDetails(details)}</Text>}
         <Text variant="caption" tone="secondary">
-          {authorship.join(" · ")}
+          {joinDetails(authorship)}
         </Text>
       </View>
     </Row>

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSession } from "../../../context/SessionContext";
 import { useStaffList } from "../../../hooks/staff";
 import { useStores } from "../../../hooks/stores";
+import { joinDetails } from "../../../utils/text";
 import StaffAvatar from "../../auth/StaffAvatar";
 import { Badge, ListRow } from "../../shared";
 import RecordListScreen from "../RecordListScreen";
@@ -14,13 +15,11 @@ const StaffListScreen = ({ navigation }) => {
   const signedInId = useSession((session) => session.staff?.id);
 
   const describeAccess = ({ role, storeId, canUseDrawer }) =>
-    [
+    joinDetails([
       t(`common.roles.${role}`),
       stores.find(({ id }) => id === storeId)?.name,
       canUseDrawer && t("settings.staff.drawer"),
-    ]
-      .filter(Boolean)
-      .join(" · ");
+    ]);
 
   const renderRow = (staff) => (
     <ListRow
