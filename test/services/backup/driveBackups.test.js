@@ -51,11 +51,20 @@ describe("backUpToDrive", () => {
     expect(phone.owner.sqlite.listFiles()).toEqual(["kalaf.db"]);
   });
 
-  it("should not list a backup without its last part, and delete it after a day", async () => {
+  const uploadFirstPartOnly = async () => {
     phone.drive.injectFault({ code: "DRIVE_OFFLINE", skipCount: 1, count: 2 });
     await expect(backUpToDrive(phone.owner, SMALL_PARTS)).rejects.toThrow("DRIVE_OFFLINE");
-    const [abandonedPart] = listDriveFiles(phone, "backup");
+  };
+
+  it("should not list a backup without its last part", async () => {
+    await uploadFirstPartOnly();
+
     expect(await listBackupDates()).toEqual([]);
+  });
+
+  it("should delete the parts of an incomplete backup after a day", async () => {
+    await uploadFirstPartOnly();
+    const [abandonedPart] = listDriveFiles(phone, "backup");
 
     advanceTime([phone], DAY_MS + 1);
     await backUpToDrive(phone.owner);
