@@ -41,7 +41,7 @@ const drawLine = ({ random, catalog, serviceIds }) => {
   };
 };
 
-/** Returns the `createOrder` input of a typical order, adding a new customer now and then. */
+/** Returns the `createOrder` input of a typical order, sometimes for a new customer. */
 export const drawOrderInput = async (shop) => {
   const { random } = shop;
   const isExpress = random.getBoolean(0.08);

@@ -20,7 +20,7 @@ import { usePeriod } from "./period";
 import { useProgressMutation } from "./progress";
 import { useServicePages, useServiceQuery } from "./services";
 
-/** Keeps the layout still while another period or store loads. */
+/** Prevents a layout shift while another period or store loads. */
 const KEEP_PREVIOUS = { placeholderData: keepPreviousData };
 
 export const useReportOverview = (input) =>

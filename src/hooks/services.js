@@ -73,7 +73,7 @@ export const useServiceCall = (service) => {
   const recordActivity = useSession((session) => session.recordActivity);
   return useCallback(
     (input) => {
-      // Scanning tags involves no touch, yet it must hold off the auto-lock.
+      // Scanning tags involves no touch, yet it must reset the auto-lock timer.
       recordActivity();
       return callWithPrompts(service, context, input, openPrompt);
     },

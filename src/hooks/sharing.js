@@ -37,8 +37,8 @@ export const useSendMessage = () => useShareAction(sendMessage);
 
 export const useSendInvoice = () => {
   const { language } = useTranslation().i18n;
-  const send = useShareAction(sendInvoice);
-  return (input) => send({ ...input, language });
+  const runShareAction = useShareAction(sendInvoice);
+  return (input) => runShareAction({ ...input, language });
 };
 
 const useReminder = (key, service, input) => {

@@ -14,14 +14,14 @@ import TaxFields from "./TaxFields";
 const BusinessStep = ({ form, firstInvoiceNo, onNext, onBack }) => {
   const { t } = useTranslation();
   const { control } = form;
-  const submit = useFormSubmit(form, (values) => {
+  const submitForm = useFormSubmit(form, (values) => {
     validateBusinessDetails(convertToBusinessInput(values));
     validateName(values.ownerName, "ownerName");
     onNext();
   });
 
   return (
-    <SetupStep name="business" onAction={submit} onBack={onBack}>
+    <SetupStep name="business" onAction={submitForm} onBack={onBack}>
       <FormTextField
         control={control}
         name="name"

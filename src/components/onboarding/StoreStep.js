@@ -9,13 +9,13 @@ import StoreFields from "./StoreFields";
 const StoreStep = ({ form, gstin, suggestedCode, firstInvoiceNo, onNext, onBack }) => {
   const { t } = useTranslation();
   const { control } = form;
-  const submit = useFormSubmit(form, (values) => {
+  const submitForm = useFormSubmit(form, (values) => {
     validateStore(values, { gstin });
     onNext();
   });
 
   return (
-    <SetupStep name="store" onAction={submit} onBack={onBack}>
+    <SetupStep name="store" onAction={submitForm} onBack={onBack}>
       <StoreFields
         control={control}
         gstin={gstin}

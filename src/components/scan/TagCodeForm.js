@@ -10,7 +10,7 @@ const MAX_TYPED_LENGTH = 20;
 const TagCodeForm = ({ submitLabel, onSubmit }) => {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { code: "" } });
-  const submit = useFormSubmit(form, async ({ code }) => {
+  const submitForm = useFormSubmit(form, async ({ code }) => {
     await onSubmit(code);
     form.setValue("code", "");
   });
@@ -31,9 +31,9 @@ const TagCodeForm = ({ submitLabel, onSubmit }) => {
         maxLength={MAX_TYPED_LENGTH}
         enterKeyHint="go"
         submitBehavior="submit"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
-      <Button label={submitLabel} onPress={submit} />
+      <Button label={submitLabel} onPress={submitForm} />
     </>
   );
 };

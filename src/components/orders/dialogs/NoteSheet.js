@@ -9,7 +9,7 @@ const NoteSheet = ({ order, onClose }) => {
   const { t } = useTranslation();
   const { mutateAsync: setNote } = useSetOrderNote();
   const form = useForm({ defaultValues: { note: order.note } });
-  const submit = useFormSubmit(form, async ({ note }) => {
+  const submitForm = useFormSubmit(form, async ({ note }) => {
     await setNote({ orderId: order.orderId, note });
     onClose();
   });
@@ -19,7 +19,7 @@ const NoteSheet = ({ order, onClose }) => {
       title={t("orders.note.title", { invoiceNo: order.invoiceNo })}
       hasChanges={form.formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t("orders.note.save")} onPress={submit} />}
+      footer={<Button label={t("orders.note.save")} onPress={submitForm} />}
     >
       <FormErrorBanner control={form.control} />
       <FormTextField

@@ -12,7 +12,7 @@ const RackSheet = ({ order, isJustPacked, onClose }) => {
   const { mutateAsync: setRack } = useSetOrderRack();
   const { orderId, invoiceNo, customerName } = order;
   const form = useForm({ defaultValues: { rack: order.rack } });
-  const submit = useFormSubmit(form, async ({ rack }) => {
+  const submitForm = useFormSubmit(form, async ({ rack }) => {
     await setRack({ orderId, rack });
     onClose();
   });
@@ -28,7 +28,7 @@ const RackSheet = ({ order, isJustPacked, onClose }) => {
           {isJustPacked && (
             <Button variant="secondary" label={t("orders.later")} onPress={onClose} />
           )}
-          <Button label={t("orders.rack.save")} onPress={submit} />
+          <Button label={t("orders.rack.save")} onPress={submitForm} />
         </ButtonRow>
       }
     >
@@ -44,7 +44,7 @@ const RackSheet = ({ order, isJustPacked, onClose }) => {
         autoCorrect={false}
         maxLength={MAX_RACK_LENGTH}
         enterKeyHint="done"
-        onSubmitEditing={() => submit()}
+        onSubmitEditing={() => submitForm()}
       />
     </Sheet>
   );

@@ -32,7 +32,7 @@ const RefundSheet = ({ order, refundDuePaise = order.refundDuePaise, reason = ""
     confirmSuccess(t("orders.refund.saved", { amountPaise }));
     onClose();
   };
-  const submit = useFormSubmit(form, saveRefund, { amountPaise: "amount" });
+  const submitForm = useFormSubmit(form, saveRefund, { amountPaise: "amount" });
 
   return (
     <Sheet
@@ -43,7 +43,7 @@ const RefundSheet = ({ order, refundDuePaise = order.refundDuePaise, reason = ""
       footer={
         <ButtonRow>
           <Button variant="secondary" label={t("orders.later")} onPress={onClose} />
-          <Button label={t("orders.refund.confirm")} onPress={submit} />
+          <Button label={t("orders.refund.confirm")} onPress={submitForm} />
         </ButtonRow>
       }
     >
