@@ -25,10 +25,13 @@ const SEARCH_DURATION_MS = 15_000;
 /** Returns `(input) => Promise<boolean>`. `pdfService` shares the same document if printing fails. */
 const usePrintAction = (printService, pdfService) => {
   const runPrintJob = useRunPrintJob();
-  const print = useServiceCall(printService);
+  const runPrintService = useServiceCall(printService);
   const sharePdf = useShareAction(pdfService);
   return (input) =>
-    runPrintJob({ print: () => print(input), sharePdf: pdfService && (() => sharePdf(input)) });
+    runPrintJob({
+      print: () => runPrintService(input),
+      sharePdf: pdfService && (() => sharePdf(input)),
+    });
 };
 
 export const usePrintReceipt = () => usePrintAction(printInvoiceReceipt, shareInvoicePdf);
@@ -73,7 +76,7 @@ export const usePrintOnSave = ({ orderId, isNew }) => {
 
 /** Searches for Bluetooth printers from mount until `SEARCH_DURATION_MS`, `stop()` or unmount. */
 export const usePrinterSearch = () => {
-  const find = useServiceCall(findPrinters);
+  const searchPrinters = useServiceCall(findPrinters);
   const [controller] = useState(() => new AbortController());
   const [devices, setDevices] = useState([]);
   const [outcome, setOutcome] = useState({ isSearching: true, error: null });
@@ -84,7 +87,7 @@ export const usePrinterSearch = () => {
         known.some(({ id }) => id === device.id) ? known : [...known, device],
       );
     const timer = setTimeout(() => controller.abort(), SEARCH_DURATION_MS);
-    find({ onDevice, signal: controller.signal }).then(
+    searchPrinters({ onDevice, signal: controller.signal }).then(
       () => setOutcome({ isSearching: false, error: null }),
       (error) => setOutcome({ isSearching: false, error }),
     );
@@ -92,7 +95,7 @@ export const usePrinterSearch = () => {
       clearTimeout(timer);
       controller.abort();
     };
-  }, [find, controller]);
+  }, [searchPrinters, controller]);
 
   return { ...outcome, devices, stop: () => controller.abort() };
 };

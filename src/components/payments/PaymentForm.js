@@ -7,6 +7,7 @@ import { useRecordPayment } from "../../hooks/payments";
 import { useSuccessFeedback } from "../../hooks/successFeedback";
 import { previewPayment } from "../../services/payments/paymentPreview";
 import { formatPaiseAsDecimal, parseRupees } from "../../utils/money";
+import { joinDetails } from "../../utils/text";
 import { AmountRow, Banner, Button, FormErrorBanner, PaymentMethodPicker, Screen } from "../shared";
 import CashCard from "./CashCard";
 import PaymentAmountCard from "./PaymentAmountCard";
@@ -41,7 +42,7 @@ const PaymentForm = ({ due, target, screenProps, notices, secondaryAction, onSub
       changePaise > 0 && t("payments.giveChange", { changePaise }),
       target.deliverTagCodes && t("common.stages.delivered"),
     ];
-    confirmSuccess(messages.filter(Boolean).join(" · "));
+    confirmSuccess(joinDetails(messages));
     navigation.goBack();
   };
   const submitForm = useFormSubmit(form, recordPayment, { amountPaise: "amount" });

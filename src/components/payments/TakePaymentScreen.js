@@ -2,6 +2,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { usePaymentDue } from "../../hooks/payments";
+import { joinDetails } from "../../utils/text";
 import OtherStoreBanner from "../orders/OtherStoreBanner";
 import { Banner, EmptyState, QueryState, Screen } from "../shared";
 import DeliverUnpaidButton from "./DeliverUnpaidButton";
@@ -44,7 +45,7 @@ const TakePaymentScreen = ({ route }) => {
 
   const screenProps = {
     title: t("payments.title"),
-    subtitle: due && [due.invoiceNo, due.customerName].filter(Boolean).join(" · "),
+    subtitle: due && joinDetails([due.invoiceNo, due.customerName]),
     leading: "close",
   };
   const notices = due && <PaymentNotices due={due} deliverTagCodes={deliverTagCodes} />;

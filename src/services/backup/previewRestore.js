@@ -1,4 +1,4 @@
-import { runRead } from "../database/runService";
+import { requirePermission } from "../database/runService";
 import { PERMISSIONS } from "../permissions";
 import { RuleError } from "../RuleError";
 import { findLocalBusiness } from "../sync/businesses";
@@ -13,7 +13,7 @@ import { readManifest } from "./unpackBackup";
  * @returns {Promise<{ orderCount: number, paymentCount: number }>}
  */
 export const countRecords = async (context, { since = 0 } = {}) => {
-  await runRead(context, PERMISSIONS.manageBusiness, () => {});
+  await requirePermission(context, PERMISSIONS.manageBusiness);
   return context.database.readConcurrently((reader) =>
     reader.get(
       `SELECT (SELECT count(invoice_no) FROM order_summaries WHERE created_at > $since) order_count,
