@@ -1,9 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { useToast } from "../components/shared/Toast";
 import { useAdapters } from "../context/AdaptersContext";
 import { useBusinessData } from "../context/BusinessDataContext";
+import { useToast } from "../context/ToastContext";
 import { exportBackup, openBackupFile } from "../services/backup/backupFile";
 import {
   getBackupStatus,

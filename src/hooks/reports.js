@@ -1,7 +1,7 @@
 import { keepPreviousData } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { useToast } from "../components/shared/Toast";
+import { useToast } from "../context/ToastContext";
 import {
   getMonthlyRevenue,
   listServiceRevenue,

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { useToast } from "../components/shared/Toast";
+import { useToast } from "../context/ToastContext";
 import { sendInvoice, shareInvoicePdf } from "../services/invoices/outputInvoice";
 import { PERMISSIONS } from "../services/permissions";
 import { sendMessage } from "../services/sharing/messages";

@@ -1,5 +1,5 @@
-import { useToast } from "../components/shared/Toast";
 import { useAdapters } from "../context/AdaptersContext";
+import { useToast } from "../context/ToastContext";
 
 /** Returns `confirmSuccess(message)`, which shows a toast and gives haptic feedback. */
 export const useSuccessFeedback = () => {

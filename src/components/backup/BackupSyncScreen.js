@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "../../context/ToastContext";
 import { useBackupStatus, useRestoreFlow } from "../../hooks/backup";
 import { useSyncOverview, useSyncScheduler } from "../../hooks/sync";
 import { isBackupStep } from "../../services/backup/progress";
-import { Banner, Button, ErrorBanner, QueryState, Screen, useToast } from "../shared";
+import { Banner, Button, ErrorBanner, QueryState, Screen } from "../shared";
 import SyncAlerts from "../sync/SyncAlerts";
 import BackgroundTask from "./BackgroundTask";
 import ConnectCard from "./ConnectCard";

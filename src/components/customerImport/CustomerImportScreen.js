@@ -1,9 +1,10 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "../../context/ToastContext";
 import { useImportCustomers, usePickCustomerFile } from "../../hooks/customerImport";
 import { useOpenTab } from "../../hooks/navigation";
-import { Button, EmptyState, ErrorBanner, ProgressBar, Screen, useToast } from "../shared";
+import { Button, EmptyState, ErrorBanner, ProgressBar, Screen } from "../shared";
 import ImportGuide from "./ImportGuide";
 import ImportPreview from "./ImportPreview";
 

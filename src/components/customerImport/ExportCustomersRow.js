@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "../../context/ToastContext";
 import { useExportCustomers } from "../../hooks/customerImport";
 import { useShareFile } from "../../hooks/sharing";
-import { Icon, ListRow, useToast } from "../shared";
+import { Icon, ListRow } from "../shared";
 
 const ExportCustomersRow = () => {
   const { t } = useTranslation();

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useForm, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "../../context/ToastContext";
 import {
   useCreateCustomer,
   useCustomer,
@@ -18,7 +19,6 @@ import {
   QueryScreen,
   Screen,
   SectionTitle,
-  useToast,
 } from "../shared";
 import PreferenceFields from "./PreferenceFields";
 

@@ -2,10 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "../../context/ToastContext";
 import { useDeleteCustomer, useSetCustomerArchived } from "../../hooks/customers";
 import { usePermission } from "../../hooks/services";
 import { PERMISSIONS } from "../../services/permissions";
-import { ConfirmDialog, IconButton, MenuSheet, useToast } from "../shared";
+import { ConfirmDialog, IconButton, MenuSheet } from "../shared";
 import OldDuesSheet from "./OldDuesSheet";
 
 const CustomerMenu = ({ customer }) => {

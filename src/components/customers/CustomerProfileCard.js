@@ -2,10 +2,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useAdapters } from "../../context/AdaptersContext";
+import { useToast } from "../../context/ToastContext";
 import { formatPreferences } from "../../services/customers/preferences";
 import { spacing } from "../../styles/theme";
 import { formatPhoneNumber } from "../../utils/phoneNumbers";
-import { Avatar, Badge, Card, Divider, Icon, IconButton, Row, Text, useToast } from "../shared";
+import { Avatar, Badge, Card, Divider, Icon, IconButton, Row, Text } from "../shared";
 
 const CustomerProfileCard = ({ customer }) => {
   const { t } = useTranslation();

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useEditor, useEditorActions } from "../../context/OrderEditorContext";
+import { useToast } from "../../context/ToastContext";
 import { translateName } from "../../locales/translateName";
 import { countPieces, selectPhotos } from "../../services/drafts/draftLines";
 import { calculateLineAmount } from "../../services/orders/invoiceTotals";
@@ -10,7 +11,7 @@ import { spacing } from "../../styles/theme";
 import { THOUSANDTHS_PER_UNIT } from "../../utils/decimal";
 import { formatPaiseCompact } from "../../utils/money";
 import { joinDetails } from "../../utils/text";
-import { Chip, Icon, Row, Stepper, Text, Touchable, useToast } from "../shared";
+import { Chip, Icon, Row, Stepper, Text, Touchable } from "../shared";
 import LineSheet from "./LineSheet";
 import { formatLineQuantity, getItemName } from "./lineText";
 import { useSaveLine } from "./useSaveLine";

@@ -2,10 +2,11 @@ import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { createEditorStore, OrderEditorContext } from "../../context/OrderEditorContext";
+import { useToast } from "../../context/ToastContext";
 import { useDraftAutosave, useNewOrderSetup } from "../../hooks/orderEditor";
 import { useStoreSwitcher } from "../../hooks/session";
 import { EMPTY_DRAFT } from "../../services/drafts/orderDraft";
-import { QueryScreen, useToast } from "../shared";
+import { QueryScreen } from "../shared";
 import NewOrderFooter from "./NewOrderFooter";
 import NewOrderStart from "./NewOrderStart";
 import OrderEditor from "./OrderEditor";

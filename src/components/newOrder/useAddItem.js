@@ -1,7 +1,7 @@
 import { useAdapters } from "../../context/AdaptersContext";
 import { useEditorStore } from "../../context/OrderEditorContext";
+import { useToast } from "../../context/ToastContext";
 import { addGarment, createLine } from "../../services/drafts/draftLines";
-import { useToast } from "../shared";
 import LineSheet from "./LineSheet";
 
 /**

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
 import { useEditorActions } from "../../context/OrderEditorContext";
+import { useToast } from "../../context/ToastContext";
 import { useGetRepeatDraft } from "../../hooks/orderEditor";
-import { useToast } from "../shared";
 
 /** Returns `repeatOrder(orderId)`, which fills the editor with a past order's customer and lines. */
 export const useRepeatOrder = () => {

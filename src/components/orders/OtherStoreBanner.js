@@ -1,7 +1,8 @@
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "../../context/ToastContext";
 import { useStoreSwitcher } from "../../hooks/session";
-import { Banner, useToast } from "../shared";
+import { Banner } from "../shared";
 
 /** A notice about a store that is not the active one. Staff who may work there can switch to it. */
 const OtherStoreBanner = ({ storeId, ...bannerProps }) => {

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Image, ScrollView, StyleSheet, View } from "react-native";
 
 import { useAdapters } from "../../context/AdaptersContext";
+import { useToast } from "../../context/ToastContext";
 import { useCameraPermission } from "../../hooks/camera";
 import { useFormSubmit } from "../../hooks/forms";
 import { DAMAGE_KINDS } from "../../services/photos/photoRows";
@@ -17,7 +18,6 @@ import {
   FormChoiceChips,
   FormErrorBanner,
   FormTextField,
-  useToast,
 } from "../shared";
 import PiecePicker from "./PiecePicker";
 import Viewfinder from "./Viewfinder";

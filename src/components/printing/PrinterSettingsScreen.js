@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useToast } from "../../context/ToastContext";
 import { usePrinterSettings, useUpdatePrinterSettings } from "../../hooks/printing";
 import { PAPERS } from "../../services/printing/papers";
 import { spacing } from "../../styles/theme";
@@ -14,7 +15,6 @@ import {
   SectionTitle,
   SwitchRow,
   Text,
-  useToast,
 } from "../shared";
 import PairedPrinter from "./PairedPrinter";
 

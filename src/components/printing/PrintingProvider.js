@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useAdapters } from "../../context/AdaptersContext";
 import { PrintingContext } from "../../context/PrintingContext";
-import { useToast } from "../shared";
+import { useToast } from "../../context/ToastContext";
 import PrintFailureSheet from "./PrintFailureSheet";
 
 /** Runs print jobs above the navigator, so that a job and its failure outlive their screen. */

@@ -1,7 +1,8 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, ConfirmDialog, useToast } from "../shared";
+import { useToast } from "../../context/ToastContext";
+import { Button, ConfirmDialog } from "../shared";
 
 /** Asks with `message`, awaits `onRemove()`, and says whether `name` was archived or removed. */
 const RemoveButton = ({ label, name, message, onRemove, onRemoved }) => {

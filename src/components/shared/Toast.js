@@ -1,7 +1,8 @@
-import { createContext, useContext, useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { ToastContext } from "../../context/ToastContext";
 import { useErrorMessage } from "../../hooks/format";
 import { colors, palette, radii, shadows, spacing } from "../../styles/theme";
 import Icon from "./Icon";
@@ -10,11 +11,6 @@ import Text from "./Text";
 
 const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
-
-const ToastContext = createContext(null);
-
-/** Returns `{ showToast(message), showErrorToast(error) }`. */
-export const useToast = () => useContext(ToastContext);
 
 // Shown at the top, where it covers neither the main action nor the keyboard.
 const Toast = ({ message, isError }) => {

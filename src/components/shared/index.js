@@ -56,4 +56,4 @@ export { default as Text } from "./Text";
 export { default as TextField } from "./TextField";
 export { default as Touchable } from "./Touchable";
 export * from "./FormFields";
-export { ToastProvider, useToast } from "./Toast";
+export { ToastProvider } from "./Toast";

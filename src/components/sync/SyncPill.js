@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useToast } from "../../context/ToastContext";
 import { useFormat } from "../../hooks/format";
 import { usePermission, useToday } from "../../hooks/services";
 import { useSyncOverview, useSyncScheduler } from "../../hooks/sync";
@@ -9,7 +10,7 @@ import { PERMISSIONS } from "../../services/permissions";
 import { MAX_COUNTED_CHANGES } from "../../services/sync/syncStatus";
 import { TOUCH_TARGET } from "../../styles/theme";
 import { getBusinessDate } from "../../utils/dates";
-import { Badge, Touchable, useToast } from "../shared";
+import { Badge, Touchable } from "../shared";
 import { isOffline, listSyncProblems } from "./syncProblems";
 
 const useBadgeProps = (overview, problem) => {

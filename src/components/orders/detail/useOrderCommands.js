@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useAdapters } from "../../../context/AdaptersContext";
+import { useToast } from "../../../context/ToastContext";
 import { useMoveGarments } from "../../../hooks/orders";
-import { useToast } from "../../shared";
 
 /** Returns the two actions that several parts of the order screen start. */
 export const useOrderCommands = (order, openDialog) => {

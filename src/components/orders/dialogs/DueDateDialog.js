@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "../../../context/ToastContext";
 import { useSetOrderDueDate } from "../../../hooks/orders";
 import { useToday } from "../../../hooks/services";
-import { DateDialog, useToast } from "../../shared";
+import { DateDialog } from "../../shared";
 
 const DueDateDialog = ({ order, onClose }) => {
   const { t } = useTranslation();

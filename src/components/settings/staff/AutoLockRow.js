@@ -1,8 +1,9 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "../../../context/ToastContext";
 import { useUpdateBusiness } from "../../../hooks/business";
-import { ListRow, OptionSheet, useToast } from "../../shared";
+import { ListRow, OptionSheet } from "../../shared";
 
 const MINUTE_CHOICES = [1, 2, 5, 10, 30, 60];
 
