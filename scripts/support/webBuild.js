@@ -6,7 +6,7 @@ import path from "node:path";
 import { runExpo } from "./phoneBuild";
 import { PROJECT_DIRECTORY } from "./projectDirectory";
 
-export const WEB_DIRECTORY = path.join(PROJECT_DIRECTORY, ".cache/web");
+const WEB_DIRECTORY = path.join(PROJECT_DIRECTORY, ".cache/web");
 const CONTENT_TYPES = {
   ".html": "text/html",
   ".js": "text/javascript; charset=utf-8",
