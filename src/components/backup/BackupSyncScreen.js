@@ -2,10 +2,11 @@ import { useTranslation } from "react-i18next";
 
 import { useToast } from "../../context/ToastContext";
 import { useBackupStatus, useRestoreFlow } from "../../hooks/backup";
-import { useSyncOverview, useSyncScheduler } from "../../hooks/sync";
+import { useSyncOverview } from "../../hooks/sync";
 import { isBackupStep } from "../../services/backup/progress";
 import { Banner, Button, ErrorBanner, QueryState, Screen } from "../shared";
 import SyncAlerts from "../sync/SyncAlerts";
+import { useManualSync } from "../sync/useManualSync";
 import BackgroundTask from "./BackgroundTask";
 import ConnectCard from "./ConnectCard";
 import DeviceSection from "./DeviceSection";
@@ -20,8 +21,7 @@ import { useConnectFlow } from "./useConnectFlow";
 
 const BackupSyncContent = ({ overview, status }) => {
   const { t } = useTranslation();
-  const { showToast, showErrorToast } = useToast();
-  const { requestSync } = useSyncScheduler();
+  const syncNow = useManualSync(overview);
   const connection = useConnectFlow();
   const { preview, restore } = useRestoreFlow();
   const { isConfigured, isConnected } = overview;
@@ -29,12 +29,6 @@ const BackupSyncContent = ({ overview, status }) => {
   // A restore and a join show their progress in a sheet.
   const hasOpenSheet = preview.isPending || restore.isPending || connection.question;
   const progress = hasOpenSheet ? null : overview.progress;
-
-  const syncNow = async () => {
-    const error = await requestSync();
-    if (error) showErrorToast(error);
-    else showToast(t("sync.upToDate"));
-  };
 
   const renderFooter = () => {
     if (progress) {

@@ -12,11 +12,13 @@ import { TOUCH_TARGET } from "../../styles/theme";
 import { getBusinessDate } from "../../utils/dates";
 import { Badge, Touchable } from "../shared";
 import { isOffline, listSyncProblems } from "./syncProblems";
+import { useManualSync } from "./useManualSync";
 
-const useBadgeProps = (overview, problem) => {
+const useBadgeProps = (overview) => {
   const { t } = useTranslation();
   const { formatTime, formatShortDate } = useFormat();
   const today = useToday();
+  const [problem] = listSyncProblems(overview);
   if (problem) {
     const label = t(`sync.problems.${problem.name}`);
     return { label, tone: problem.tone, icon: "cloud-alert-outline" };
@@ -45,28 +47,24 @@ const useBadgeProps = (overview, problem) => {
 /** Sync's state on Home. A tap syncs; it also opens Backup & sync for an owner. */
 const SyncPill = () => {
   const navigation = useNavigation();
-  const { t } = useTranslation();
-  const { showToast, showErrorToast } = useToast();
   const canManageSync = usePermission(PERMISSIONS.manageBusiness);
   const { requestSync } = useSyncScheduler();
   const overview = useSyncOverview();
-  const problems = listSyncProblems(overview);
-  const badgeProps = useBadgeProps(overview, problems[0]);
+  const syncNow = useManualSync(overview);
+  const badgeProps = useBadgeProps(overview);
   if (!badgeProps) return null;
 
-  const handlePress = async () => {
-    const sync = requestSync();
-    if (canManageSync) {
-      navigation.navigate("BackupSync");
-      return;
-    }
-    const error = (await sync) ?? problems.find(({ tone }) => tone === "warning")?.error;
-    if (error) showErrorToast(error);
-    else showToast(t("sync.upToDate"));
+  const openSyncScreen = () => {
+    requestSync();
+    navigation.navigate("BackupSync");
   };
 
   return (
-    <Touchable label={badgeProps.label} onPress={handlePress} style={styles.pill}>
+    <Touchable
+      label={badgeProps.label}
+      onPress={canManageSync ? openSyncScreen : syncNow}
+      style={styles.pill}
+    >
       <Badge {...badgeProps} />
     </Touchable>
   );
