@@ -46,6 +46,7 @@ const parseJson = (bytes) => {
  * @property {number} schemaVersion
  * @property {string} businessId
  * @property {string} businessName
+ * @property {string} deviceId The device that made the backup.
  * @property {number} createdAt Epoch milliseconds.
  * @property {{ path: string, sha256: string }[][]} parts The entries of each part, in order.
  */
@@ -60,6 +61,7 @@ export const parseManifest = (bytes) => {
     Number.isInteger(manifest.schemaVersion) &&
     typeof manifest.businessId === "string" &&
     typeof manifest.businessName === "string" &&
+    typeof manifest.deviceId === "string" &&
     Number.isInteger(manifest.createdAt) &&
     !Number.isNaN(new Date(manifest.createdAt).getTime()) &&
     Array.isArray(manifest.parts) &&

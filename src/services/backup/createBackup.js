@@ -79,6 +79,7 @@ export const createBackup = async (context, options) => {
     schemaVersion: SCHEMA_VERSION,
     businessId: business.id,
     businessName: business.name,
+    deviceId: context.device.id,
     createdAt: context.clock.now(),
   };
   reportProgress(options, "backingUp", 0);

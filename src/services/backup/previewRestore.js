@@ -35,10 +35,18 @@ const attemptSync = async (context, options) => {
   }
 };
 
-/** Returns the time up to which this phone's records are known to be on Drive. */
-const getSyncedUntil = async (context) => {
+/** Returns the scope of the loss and the time after which this phone's records have no copy. */
+const findLossStart = async (context, { manifest, isConnected }) => {
   const { markerFileId, lastSyncedAt } = await readSyncState(context);
-  return (markerFileId && lastSyncedAt) ?? 0;
+  // Another phone's backup holds none of this phone's unsent records, however recent it is.
+  const backedUpUntil = manifest.deviceId === context.device.id ? manifest.createdAt : 0;
+  if (isConnected) {
+    const syncedUntil = (markerFileId && lastSyncedAt) ?? 0;
+    return { scope: "sinceSync", since: Math.max(backedUpUntil, syncedUntil) };
+  }
+  return !backedUpUntil && lastSyncedAt !== null && lastSyncedAt < manifest.createdAt
+    ? { scope: "sinceSync", since: lastSyncedAt }
+    : { scope: "sinceBackup", since: manifest.createdAt };
 };
 
 const assessLoss = async (context, { manifest, isConnected, options }) => {
@@ -50,15 +58,9 @@ const assessLoss = async (context, { manifest, isConnected, options }) => {
     if (counts.orderCount === 0) return { scope: "business", name: business.name, ...counts };
     throw new RuleError("BACKUP_OTHER_BUSINESS", { name: manifest.businessName });
   }
-  if (!isConnected) {
-    return {
-      scope: "sinceBackup",
-      ...(await countRecords(context, { since: manifest.createdAt })),
-    };
-  }
-  if (await attemptSync(context, options)) return { scope: "none" };
-  const since = Math.max(manifest.createdAt, await getSyncedUntil(context));
-  return { scope: "sinceSync", ...(await countRecords(context, { since })) };
+  if (isConnected && (await attemptSync(context, options))) return { scope: "none" };
+  const { scope, since } = await findLossStart(context, { manifest, isConnected });
+  return { scope, ...(await countRecords(context, { since })) };
 };
 
 /**

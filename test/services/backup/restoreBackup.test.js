@@ -1,5 +1,6 @@
 import { auditLedger } from "../../../src/services/audit/auditLedger";
 import { getPhotoPath } from "../../../src/services/photos/photoRows";
+import { disconnectDrive } from "../../../src/services/sync/connection";
 import { runSync } from "../../../src/services/sync/runSync";
 import { MINUTE_MS } from "../../../src/utils/dates";
 import { createSeededRandom } from "../../fakes/device/seededRandom";
@@ -16,7 +17,7 @@ import {
   SMALL_PARTS,
 } from "../../support/backups";
 import { createSampleOrder, payOrder, readSummary, selectRows } from "../../support/builders";
-import { addPhoto, readSyncedRows } from "../../support/syncedPhones";
+import { addPhoto, joinPhone, readSyncedRows } from "../../support/syncedPhones";
 
 const restorePhone = async (phone, bytes) => {
   await restoreBytes(phone.owner, bytes);
@@ -147,6 +148,24 @@ describe("previewRestore", () => {
 
     expect(loss).toEqual({ scope: "sinceSync", orderCount: 1, paymentCount: 1 });
   });
+
+  it.each([
+    ["offline", ({ network }) => network.setState({ isOnline: false })],
+    ["disconnected", disconnectDrive],
+  ])(
+    "should count unsent records older than another phone's backup when %s",
+    async (_, stopSync) => {
+      const firstPhone = await createConnectedPhone();
+      const phone = await joinPhone(firstPhone);
+      await stopSync(phone.owner);
+      await takePaidOrder(phone);
+      firstPhone.clock.advance(10 * MINUTE_MS);
+
+      const { loss } = await previewBytes(phone.owner, await createBackupBytes(firstPhone));
+
+      expect(loss).toEqual({ scope: "sinceSync", orderCount: 1, paymentCount: 1 });
+    },
+  );
 
   it("should let another business's backup replace a business without orders", async () => {
     const bytes = await createBackupBytes(await createFilePhone());
