@@ -4,7 +4,7 @@ import { useShallow } from "zustand/react/shallow";
 
 import { SyncSchedulerContext } from "../context/SyncSchedulerContext";
 import { disconnectDrive, enableSync, signInToDrive } from "../services/sync/connection";
-import { listDevices, renameDevice } from "../services/sync/devices";
+import { listDevices, removeDevice, renameDevice } from "../services/sync/devices";
 import { repairSync } from "../services/sync/repairSync";
 import { getSyncStatus } from "../services/sync/syncStatus";
 import { useServiceMutation, useServiceQuery } from "./services";
@@ -76,3 +76,5 @@ export const useRepairSync = () => useMutationThenSync(repairSync);
 export const useDevices = () => useServiceQuery("devices", listDevices);
 
 export const useRenameDevice = () => useServiceMutation(renameDevice);
+
+export const useRemoveDevice = () => useServiceMutation(removeDevice);

@@ -7,7 +7,7 @@ import { EMPTY_DRAFT } from "../../src/services/drafts/orderDraft";
 import { saveOrderDraft } from "../../src/services/drafts/storedDraft";
 import { markScannedTag } from "../../src/services/garments/scanTags";
 import { resetOwnerPin } from "../../src/services/staff/recoveryCode";
-import { registerDevice, renameDevice } from "../../src/services/sync/devices";
+import { registerDevice, removeDevice, renameDevice } from "../../src/services/sync/devices";
 import { createSampleOrder } from "../support/builders";
 import { createTestBusiness } from "../support/createTestBusiness";
 import { createFaultInjector } from "../support/faultInjection";
@@ -32,6 +32,7 @@ const OTHER_CASES = [
     ({ owner: { staffId }, recoveryCode }) => ({ staffId, recoveryCode, pin: "4321" }),
   ],
   [renameDevice, prepareDevice],
+  [removeDevice, prepareDevice],
   [requestBackup],
   [postponeBackup],
   [setWeeklyBackup, () => ({ isEnabled: false })],

@@ -2,18 +2,23 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useDevices, useRenameDevice } from "../../hooks/sync";
+import { useDevices, useRemoveDevice, useRenameDevice } from "../../hooks/sync";
 import { getBusinessDate } from "../../utils/dates";
+import RemoveButton from "../settings/RemoveButton";
 import { Badge, FormSheet, FormTextField, ListCard, ListRow, SectionTitle } from "../shared";
 
-const RenameSheet = ({ device, onClose }) => {
+const getDeviceName = (t, { name, code }) =>
+  name || t(code ? "backup.phones.unnamed" : "backup.phones.first", { code });
+
+const DeviceSheet = ({ device, onClose }) => {
   const { t } = useTranslation();
   const { mutateAsync: renameDevice } = useRenameDevice();
+  const { mutateAsync: removeDevice } = useRemoveDevice();
   const form = useForm({ defaultValues: { name: device.name } });
 
   return (
     <FormSheet
-      title={t("backup.phones.rename")}
+      title={getDeviceName(t, device)}
       form={form}
       onSave={({ name }) => renameDevice({ deviceId: device.id, name })}
       onClose={onClose}
@@ -23,8 +28,17 @@ const RenameSheet = ({ device, onClose }) => {
         name="name"
         label={t("common.name")}
         hint={t("backup.phones.nameHint")}
-        autoFocus
+        autoFocus={device.isCurrent}
       />
+      {!device.isCurrent && (
+        <RemoveButton
+          name={getDeviceName(t, device)}
+          label={t("backup.phones.remove")}
+          message={t("backup.phones.removeMessage")}
+          onRemove={() => removeDevice({ deviceId: device.id })}
+          onRemoved={onClose}
+        />
+      )}
     </FormSheet>
   );
 };
@@ -37,7 +51,7 @@ const DeviceRow = ({ device: { name, code, createdAt, isCurrent }, onPress }) =>
     <ListRow
       icon="cellphone"
       tone={isCurrent ? "primary" : "neutral"}
-      title={name || t(code ? "backup.phones.unnamed" : "backup.phones.first", { code })}
+      title={getDeviceName(t, { name, code })}
       subtitle={t(code ? "backup.phones.sinceWithCode" : "backup.phones.since", { code, date })}
       right={isCurrent && <Badge tone="primary" label={t("backup.phones.current")} />}
       onPress={onPress}
@@ -60,7 +74,7 @@ const DeviceSection = () => {
         ))}
       </ListCard>
       {selectedDevice && (
-        <RenameSheet device={selectedDevice} onClose={() => setSelectedDevice(null)} />
+        <DeviceSheet device={selectedDevice} onClose={() => setSelectedDevice(null)} />
       )}
     </>
   );

@@ -4,13 +4,18 @@ import { PERMISSIONS } from "../permissions";
 import { validateName } from "../validation";
 import { updateSyncState } from "./syncState";
 
-/** Adds this device to `devices` once. A new identity means a restore, so Drive is listed in full. */
+/** Adds this device to `devices`, or reinstates it if it was removed while still in use. */
 export const registerDevice = (context) =>
   runWrite(context, PERMISSIONS.public, async (transaction) => {
     const { device, now } = transaction;
-    if (await transaction.get("SELECT id FROM devices WHERE id = ?", [device.id])) return;
-    await insertRow(transaction, "devices", { id: device.id, code: device.code, createdAt: now });
-    await updateSyncState(transaction, { lastPulledAt: null });
+    const row = await transaction.get("SELECT deleted_at FROM devices WHERE id = ?", [device.id]);
+    if (!row) {
+      await insertRow(transaction, "devices", { id: device.id, code: device.code, createdAt: now });
+      // A new identity means a restore, so Drive is listed in full.
+      await updateSyncState(transaction, { lastPulledAt: null });
+    } else if (row.deletedAt !== null) {
+      await updateRow(transaction, "devices", device.id, { deletedAt: null });
+    }
   });
 
 /**
@@ -22,7 +27,7 @@ export const listDevices = (context) =>
   runRead(context, PERMISSIONS.manageBusiness, (reader) =>
     reader.all(
       `SELECT id, code, name, created_at, id = ? is_current FROM devices
-       ORDER BY is_current DESC, created_at DESC`,
+       WHERE deleted_at IS NULL ORDER BY is_current DESC, created_at DESC`,
       [reader.device.id],
     ),
   );
@@ -31,4 +36,13 @@ export const listDevices = (context) =>
 export const renameDevice = (context, { deviceId, name }) =>
   runWrite(context, PERMISSIONS.manageBusiness, (transaction) =>
     updateRow(transaction, "devices", deviceId, { name: validateName(name) }),
+  );
+
+/**
+ * Takes a device off the list. This revokes nothing, and its code is never given to another.
+ * @param {{ deviceId: string }} input
+ */
+export const removeDevice = (context, { deviceId }) =>
+  runWrite(context, PERMISSIONS.manageBusiness, (transaction) =>
+    updateRow(transaction, "devices", deviceId, { deletedAt: transaction.now }),
   );

@@ -18,7 +18,8 @@ export const getSyncStatus = async (context) => {
   const { hasNewerBatch, ...status } = await context.database.read((reader) =>
     reader.get(
       `SELECT last_synced_at,
-         EXISTS (SELECT 1 FROM devices WHERE id <> sync_state.device_id) has_other_devices,
+         EXISTS (SELECT 1 FROM devices WHERE id <> sync_state.device_id AND deleted_at IS NULL)
+           has_other_devices,
          (SELECT count(*) FROM (SELECT DISTINCT transaction_id FROM change_log WHERE $isConnected
                                 LIMIT ${MAX_COUNTED_CHANGES})) unsent_change_count,
          (SELECT count(DISTINCT photo_id) FROM photo_queue WHERE $isConnected) queued_photo_count,

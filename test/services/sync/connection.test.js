@@ -4,7 +4,7 @@ import {
   signInToDrive,
   trimChangeLog,
 } from "../../../src/services/sync/connection";
-import { listDevices, renameDevice } from "../../../src/services/sync/devices";
+import { listDevices, removeDevice, renameDevice } from "../../../src/services/sync/devices";
 import { repairSync } from "../../../src/services/sync/repairSync";
 import { runSync } from "../../../src/services/sync/runSync";
 import { getSyncStatus } from "../../../src/services/sync/syncStatus";
@@ -51,14 +51,19 @@ describe("the Drive connection", () => {
     expect(first.drive.requests).toEqual(["download", "list"]);
   });
 
-  it.each([signInToDrive, enableSync, disconnectDrive, repairSync, listDevices, renameDevice])(
-    "should refuse %p to staff",
-    async (service) => {
-      for (const context of [first.counter, first.workshop]) {
-        await expect(service(context, {})).rejects.toMatchObject({ code: "PERMISSION_DENIED" });
-      }
-    },
-  );
+  it.each([
+    signInToDrive,
+    enableSync,
+    disconnectDrive,
+    repairSync,
+    listDevices,
+    renameDevice,
+    removeDevice,
+  ])("should refuse %p to staff", async (service) => {
+    for (const context of [first.counter, first.workshop]) {
+      await expect(service(context, {})).rejects.toMatchObject({ code: "PERMISSION_DENIED" });
+    }
+  });
 });
 
 describe("getSyncStatus", () => {
@@ -100,6 +105,19 @@ describe("devices", () => {
       { name: "", code: expect.stringMatching(/^\w{3}$/), isCurrent: true },
       { name: "Counter", code: "", isCurrent: false },
     ]);
+  });
+
+  it("should not list a removed phone", async () => {
+    await removeDevice(first.owner, { deviceId: second.owner.device.id });
+
+    expect(await listDevices(first.owner)).toMatchObject([{ isCurrent: true }]);
+  });
+
+  it("should list a removed phone again if it still syncs", async () => {
+    await removeDevice(first.owner, { deviceId: second.owner.device.id });
+    await syncInOrder(first, second, second, first);
+
+    expect(await listDevices(first.owner)).toHaveLength(2);
   });
 });
 
