@@ -21,7 +21,7 @@ import { useConnectFlow } from "./useConnectFlow";
 
 const BackupSyncContent = ({ overview, status }) => {
   const { t } = useTranslation();
-  const syncNow = useManualSync(overview);
+  const syncNow = useManualSync(overview, { hasAlerts: true });
   const connection = useConnectFlow();
   const { preview, restore } = useRestoreFlow();
   const { isConfigured, isConnected } = overview;

@@ -1,11 +1,15 @@
 import { useTranslation } from "react-i18next";
 
 import { useSyncScheduler } from "../../hooks/sync";
+import { DRIVE_ERROR_CODES } from "../../services/sync/DriveError";
 import { useToast } from "../shared";
 import { listSyncProblems } from "./syncProblems";
 
-/** Returns a function that syncs, then shows the failure, a warning in `overview` or the success. */
-export const useManualSync = (overview) => {
+/**
+ * Returns a function that syncs, then shows the failure, a warning in `overview` or the success.
+ * With `hasAlerts` the toast does not repeat the advice of `SyncAlerts`, which it would cover.
+ */
+export const useManualSync = (overview, { hasAlerts = false } = {}) => {
   const { t } = useTranslation();
   const { showToast, showErrorToast } = useToast();
   const { requestSync } = useSyncScheduler();
@@ -13,7 +17,8 @@ export const useManualSync = (overview) => {
 
   return async () => {
     const error = (await requestSync()) ?? warning?.error;
-    if (error) showErrorToast(error);
+    const hasAlert = hasAlerts && error?.code !== DRIVE_ERROR_CODES.offline;
+    if (error) showErrorToast(hasAlert ? { code: "SYNC_NEEDS_ATTENTION" } : error);
     else showToast(t("sync.upToDate"));
   };
 };
