@@ -70,7 +70,7 @@ export const mergeRows = async (transaction, remoteTransactions) => {
     const rows = remoteTransactions.flatMap((remote) => remote[tableName] ?? []);
     const mergeTable = () => upsertRows(transaction, tableName, rows);
     parentIds[tableName] =
-      rows.length > 0 ? await keepRequiredRow(transaction, tableName, mergeTable) : [];
+      rows.length > 0 ? await keepRequiredRow(transaction, { tableName, rows }, mergeTable) : [];
   }
 
   const sourceIds = [...parentIds.document_revisions, ...parentIds.journal_entries];

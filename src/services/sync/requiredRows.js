@@ -15,8 +15,19 @@ const REQUIRED_ROWS = [
   },
 ];
 
-/** Runs `mergeTable()`, which changes `tableName`, and keeps a row that the business requires. */
-export const keepRequiredRow = async (transaction, tableName, mergeTable) => {
+/** Of the `rows` that once met the requirement, finds the one that was changed last. */
+const findLastRemovedRow = (transaction, { tableName, changes }, rows) => {
+  const meetsRequirement = (row) =>
+    Object.entries(changes).every(([name, value]) => row[name] === value);
+  return transaction.get(
+    `SELECT id FROM ${tableName} WHERE id IN (SELECT value FROM json_each(?))
+     ORDER BY updated_at DESC, id LIMIT 1`,
+    [rows.filter(meetsRequirement).map(({ id }) => id)],
+  );
+};
+
+/** Runs `mergeTable()`, which merges `rows` into `tableName`, and keeps a required row. */
+export const keepRequiredRow = async (transaction, { tableName, rows }, mergeTable) => {
   const required = REQUIRED_ROWS.find((entry) => entry.tableName === tableName);
   if (!required) return mergeTable();
 
@@ -24,8 +35,10 @@ export const keepRequiredRow = async (transaction, tableName, mergeTable) => {
     transaction.get(`SELECT id FROM ${tableName} WHERE ${required.condition} ORDER BY id LIMIT 1`);
   const previousRow = await findRow();
   const result = await mergeTable();
-  if (previousRow && !(await findRow())) {
-    await updateRow(transaction, tableName, previousRow.id, required.changes);
-  }
+  if (await findRow()) return result;
+
+  // A joining device has no previous row: it may merge a row and its removal together.
+  const row = previousRow ?? (await findLastRemovedRow(transaction, required, rows));
+  if (row) await updateRow(transaction, tableName, row.id, required.changes);
   return result;
 };

@@ -10,6 +10,7 @@ import { setOrderRack } from "../../../src/services/orders/updateOrder";
 import { listOrderPhotos } from "../../../src/services/photos/readPhotos";
 import { createStaff, listStaff, removeStaff } from "../../../src/services/staff/staff";
 import { listStores, removeStore } from "../../../src/services/stores/stores";
+import { runSync } from "../../../src/services/sync/runSync";
 import { DAY_MS, MINUTE_MS } from "../../../src/utils/dates";
 import {
   addSecondStore,
@@ -28,6 +29,8 @@ import {
   advanceTime,
   createSyncedPhones,
   exchangeChanges,
+  joinPhone,
+  listDriveFiles,
 } from "../../support/syncedPhones";
 import { syncAndVerify } from "./syncAndVerify";
 
@@ -225,15 +228,35 @@ describe("two offline phones of one business", () => {
     expect(await readBalance(first, "cashOverShort")).toBe(1240);
   });
 
-  it("should keep an owner when two owners remove each other", async () => {
+  const removeEachOwner = async () => {
     const partner = await createStaff(first.owner, { name: "Partner", role: "owner", pin: "4821" });
     await exchangeChanges(first, second);
     await removeStaff(first.owner, { staffId: partner.id });
     await removeStaff({ ...second.owner, staffId: partner.id }, { staffId: first.owner.staffId });
+  };
+
+  const listOwners = async ({ owner }) =>
+    (await listStaff(owner)).filter(({ role }) => role === "owner");
+
+  it("should keep an owner when two owners remove each other", async () => {
+    await removeEachOwner();
     await syncAndVerify(first, second);
 
-    const owners = (await listStaff(first.owner)).filter(({ role }) => role === "owner");
-    expect(owners).toMatchObject([{ name: "Partner" }]);
+    expect(await listOwners(first)).toMatchObject([{ name: "Partner" }]);
+  });
+
+  it("should keep an owner on a joining phone that gets both removals in its first batch", async () => {
+    await removeEachOwner();
+    await Promise.all([runSync(first.owner), runSync(second.owner)]);
+    const files = listDriveFiles(first, "batch");
+    const batches = files.map(({ bytes }) => JSON.parse(new TextDecoder().decode(bytes)));
+    const transactions = batches.flatMap((batch) => batch.transactions);
+    batches[0].transactions.unshift(
+      ...transactions.filter((rows) => rows.business || rows.stores || rows.staff),
+    );
+    await first.drive.update(files[0].id, new TextEncoder().encode(JSON.stringify(batches[0])));
+
+    expect(await listOwners(await joinPhone(first))).toHaveLength(1);
   });
 
   it("should keep a store when each removes a different one of two", async () => {
