@@ -15,6 +15,17 @@ const REQUIRED_ROWS = [
   },
 ];
 
+const findRequiredRow = (reader, { tableName, condition }) =>
+  reader.get(`SELECT id FROM ${tableName} WHERE ${condition} ORDER BY id LIMIT 1`);
+
+/** Tells whether the database has an owner and an active store. */
+export const hasRequiredRows = async (reader) => {
+  for (const required of REQUIRED_ROWS) {
+    if (!(await findRequiredRow(reader, required))) return false;
+  }
+  return true;
+};
+
 /** Of the `rows` that once met the requirement, finds the one that was changed last. */
 const findLastRemovedRow = (transaction, { tableName, changes }, rows) => {
   const meetsRequirement = (row) =>
@@ -31,11 +42,9 @@ export const keepRequiredRow = async (transaction, { tableName, rows }, mergeTab
   const required = REQUIRED_ROWS.find((entry) => entry.tableName === tableName);
   if (!required) return mergeTable();
 
-  const findRow = () =>
-    transaction.get(`SELECT id FROM ${tableName} WHERE ${required.condition} ORDER BY id LIMIT 1`);
-  const previousRow = await findRow();
+  const previousRow = await findRequiredRow(transaction, required);
   const result = await mergeTable();
-  if (await findRow()) return result;
+  if (await findRequiredRow(transaction, required)) return result;
 
   // A joining device has no previous row: it may merge a row and its removal together.
   const row = previousRow ?? (await findLastRemovedRow(transaction, required, rows));

@@ -7,6 +7,7 @@ import { DRIVE_ERROR_CODES } from "./DriveError";
 import { ensureMarker } from "./marker";
 import { pullChanges } from "./pullChanges";
 import { pushChanges } from "./pushChanges";
+import { hasRequiredRows } from "./requiredRows";
 import { readSyncedSchema } from "./syncedSchema";
 import { syncPhotos } from "./syncPhotos";
 import { saveSyncState } from "./syncState";
@@ -74,6 +75,8 @@ export const pullBusiness = async (context, options) => {
   const session = await createSession({ ...context, device }, options);
   await ensureMarker(session);
   await pullChanges(session);
-  if (!(await findLocalBusiness(context))) throw new RuleError("BUSINESS_NOT_UPLOADED");
+  // A later edit of the business row can arrive without the first batch.
+  const isUsable = (await findLocalBusiness(context)) && (await database.read(hasRequiredRows));
+  if (!isUsable) throw new RuleError("BUSINESS_NOT_UPLOADED");
   await saveSyncState(session, { lastSyncedAt: clock.now() });
 };

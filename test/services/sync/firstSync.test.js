@@ -89,6 +89,15 @@ describe("a first sync", () => {
     expect(await readBalance(await joinPhone(first), "receivables")).toBe(21240);
   });
 
+  it("should refuse a join that finds an edit of the business but not its first batch", async () => {
+    const [first] = await createSyncedPhones();
+    await updateBusiness(first.owner, { name: "Sparkle Laundry" });
+    await runSync(first.owner);
+    await first.drive.delete(listDriveFiles(first, "batch")[0].id);
+
+    await expect(joinPhone(first)).rejects.toMatchObject({ code: "BUSINESS_NOT_UPLOADED" });
+  });
+
   it("should refuse a join before the business has been uploaded", async () => {
     const first = await createFirstPhone();
     await connectDrive(first.owner);
