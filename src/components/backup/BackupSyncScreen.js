@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { useToast } from "../../context/ToastContext";
 import { useBackupStatus, useRestoreFlow } from "../../hooks/backup";
 import { useSyncOverview } from "../../hooks/sync";
 import { isBackupStep } from "../../services/backup/progress";

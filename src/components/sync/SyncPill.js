@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useToast } from "../../context/ToastContext";
 import { useFormat } from "../../hooks/format";
 import { usePermission, useToday } from "../../hooks/services";
 import { useSyncOverview, useSyncScheduler } from "../../hooks/sync";

@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "../../context/ToastContext";
 import { useSyncScheduler } from "../../hooks/sync";
 import { DRIVE_ERROR_CODES } from "../../services/sync/DriveError";
-import { useToast } from "../shared";
 import { listSyncProblems } from "./syncProblems";
 
 /**
