@@ -27,3 +27,14 @@ const findChromium = () => {
 /** Starts the system's Chromium, headless, and returns Playwright's Browser. */
 export const launchBrowser = (extraFlags = []) =>
   chromium.launch({ executablePath: findChromium(), args: [...OFFLINE_FLAGS, ...extraFlags] });
+
+/**
+ * As `launchBrowser`, with a temporary profile on disk, and returns its BrowserContext. The pages
+ * of a Browser are incognito, where each file access is a slow message to another process.
+ */
+export const launchBrowserProfile = (contextOptions) =>
+  chromium.launchPersistentContext("", {
+    executablePath: findChromium(),
+    args: OFFLINE_FLAGS,
+    ...contextOptions,
+  });
