@@ -22,6 +22,9 @@ const createPhoneProject = (platform, directories) => ({
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: "100%",
+  // Each test file loads its own SQLite module, whose memory returns only when the worker restarts.
+  workerIdleMemoryLimit: "700MB",
   projects: [
     {
       ...NODE_PROJECT,

@@ -1,5 +1,6 @@
 // Connecting and restoring change a shop, so each scene starts in an empty browser profile.
 import { DAMAGE_REQUEST_KEY, DEVICE_NAME_KEY, DRIVE_FAULT_KEY } from "../../dev/storageKeys";
+import { DAY_MS } from "../../src/utils/dates";
 import { completeFirstRun } from "../support/firstRun";
 
 const LONG_TASK = { timeout: 120_000 };
@@ -35,7 +36,6 @@ const pickFile = async ({ page, t, tap }, file) => {
 
 const showDriveBackups = async (app) => {
   const { capture, t, tap, waitForText } = app;
-  await capture("reminder");
   await openBackupScreen(app);
   await capture("disconnected");
   await tap(t("backup.connect.action"));
@@ -92,6 +92,17 @@ const showFailures = async (app) => {
 };
 
 export const scenes = [
+  {
+    name: "reminder",
+    isEmpty: true,
+    run: async (app) => {
+      await startDemoShop(app);
+      await app.page.clock.setSystemTime(Date.now() + 8 * DAY_MS);
+      await app.page.reload();
+      await app.signIn("owner");
+      await app.capture();
+    },
+  },
   {
     name: "drive",
     isEmpty: true,

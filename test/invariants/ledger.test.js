@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { auditLedger } from "../../src/services/audit/auditLedger";
 import { selectRows } from "../support/builders";
 import { ACTIONS } from "../support/randomActions";

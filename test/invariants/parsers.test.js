@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import core from "../../src/locales/en/core.json";
 import { sumBy } from "../../src/utils/collections";
 import { formatQuantity, parsePercent, parseWeight } from "../../src/utils/decimal";
