@@ -14,6 +14,14 @@ const NO_STORAGE_IMPORTS = {
   regex: "/(adapters|services/database)/",
   message: "Components reach the database and the adapters through hooks.",
 };
+const NO_SHARED_FILE_IMPORTS = {
+  regex: "/shared/",
+  message: "Import shared controls from the index of components/shared.",
+};
+const NO_COMPONENT_IMPORTS = {
+  regex: "/components/",
+  message: "Components import hooks and contexts, never the reverse.",
+};
 
 const restrictImports = (files, ...patterns) => ({
   files,
@@ -28,13 +36,27 @@ module.exports = defineConfig([
   {
     rules: {
       eqeqeq: "error",
+      "import/newline-after-import": "error",
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "parent"],
+          // Sibling imports follow parent imports with no blank line between them.
+          pathGroups: [{ pattern: "./**", group: "parent", position: "after" }],
+          distinctGroup: false,
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+          named: { import: true },
+        },
+      ],
       "no-unused-vars": ["error", { ignoreRestSiblings: true }],
       "prefer-const": "error",
     },
   },
   restrictImports(["index.js", "src/**"]),
   restrictImports(["src/services/**", "src/utils/**"], NO_USER_INTERFACE_IMPORTS),
-  restrictImports(["src/components/**"], NO_STORAGE_IMPORTS),
+  restrictImports(["src/components/**"], NO_STORAGE_IMPORTS, NO_SHARED_FILE_IMPORTS),
+  restrictImports(["src/context/**", "src/hooks/**"], NO_COMPONENT_IMPORTS),
   {
     files: ["test/**", "scripts/**", "**/*.config.js"],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },

@@ -2,6 +2,7 @@
 import { existsSync, statSync } from "node:fs";
 import path from "node:path";
 import { parseArgs } from "node:util";
+
 import { parseCount, runScript } from "./support/commandLine";
 import { seedDatabase } from "./support/seedDatabase";
 

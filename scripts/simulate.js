@@ -1,6 +1,7 @@
 // Usage: npm run simulate -- [--seed S] [--runs N]
 // Runs the sync simulation with the seeds S to S + N - 1.
 import { parseArgs } from "node:util";
+
 import { runSimulation } from "../test/simulation/runSimulation";
 import { parseCount, runScript } from "./support/commandLine";
 

@@ -1,4 +1,5 @@
 import { setTimeout as delay } from "node:timers/promises";
+
 import { createOrder } from "../../src/services/orders/createOrder";
 import { buildOrderInput } from "./benchmarkInputs";
 import { getPercentiles } from "./statistics";

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { appendFile, open, rm } from "node:fs/promises";
 import path from "node:path";
+
 import { Database } from "node-sqlite3-wasm";
 
 const MAX_CACHED_STATEMENT_COUNT = 500;

@@ -1,5 +1,6 @@
 import { mkdir, mkdtemp, rename, rm } from "node:fs/promises";
 import path from "node:path";
+
 import { generateShop } from "../../dev/demoShop/generateShop";
 import { createFakeClock } from "../../test/fakes/device/fakeClock";
 import { createEmptyContext } from "../../test/support/createTestBusiness";

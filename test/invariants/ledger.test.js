@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+
 import { auditLedger } from "../../src/services/audit/auditLedger";
 import { selectRows } from "../support/builders";
 import { ACTIONS } from "../support/randomActions";

@@ -1,4 +1,5 @@
 import * as fc from "fast-check";
+
 import core from "../../src/locales/en/core.json";
 import { sumBy } from "../../src/utils/collections";
 import { formatQuantity, parsePercent, parseWeight } from "../../src/utils/decimal";

@@ -1,5 +1,5 @@
-import { PAYMENT_METHODS } from "../../src/services/payments/paymentRows";
 import { MONEY_ACCOUNTS } from "../../src/services/ledger/accounts";
+import { PAYMENT_METHODS } from "../../src/services/payments/paymentRows";
 import { TRANSFER_ACCOUNTS } from "../../src/services/transfers/saveTransfer";
 import { addDays, getBusinessDate } from "../../src/utils/dates";
 import { LOCAL_BUYER_GSTIN, OTHER_STATE_BUYER_GSTIN } from "./createTestBusiness";

@@ -1,4 +1,5 @@
 import { GoogleSignin } from "@react-native-google-signin/google-signin";
+
 import { DRIVE_ERROR_CODES, DriveError } from "../../services/sync/DriveError";
 import { DRIVE_SCOPE } from "./constants";
 

@@ -1,5 +1,6 @@
 import { AuthRequest, Prompt } from "expo-auth-session";
 import * as SecureStore from "expo-secure-store";
+
 import { DRIVE_ERROR_CODES, DriveError } from "../../services/sync/DriveError";
 import { DRIVE_SCOPE } from "./constants";
 import { sendHttpRequest } from "./http";

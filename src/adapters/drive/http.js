@@ -1,4 +1,5 @@
 import axios, { AxiosError, isAxiosError } from "axios";
+
 import { DRIVE_ERROR_CODES, DriveError } from "../../services/sync/DriveError";
 import { REQUEST_TIMEOUT_MS } from "./constants";
 

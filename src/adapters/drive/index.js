@@ -1,4 +1,5 @@
 import { CryptoDigestAlgorithm, digest } from "expo-crypto";
+
 import { createDriveAuth } from "./driveAuth";
 import { createDriveClient } from "./driveClient";
 import { createGoogleSignIn } from "./googleSignIn";

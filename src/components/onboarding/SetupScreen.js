@@ -16,9 +16,9 @@ import BusinessStep from "./BusinessStep";
 import SetupStep from "./SetupStep";
 import {
   BUSINESS_DEFAULTS,
-  STORE_DEFAULTS,
   convertToBusinessInput,
   convertToStoreInput,
+  STORE_DEFAULTS,
 } from "./setupValues";
 import StoreStep from "./StoreStep";
 

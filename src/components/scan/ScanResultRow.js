@@ -6,8 +6,8 @@ import { formatPreferences } from "../../services/customers/preferences";
 import { getNextStage } from "../../services/garments/stages";
 import { spacing } from "../../styles/theme";
 import { joinDetails } from "../../utils/text";
-import NoteLine from "../orders/NoteLine";
 import { formatGarmentName } from "../orders/garmentNames";
+import NoteLine from "../orders/NoteLine";
 import { Button, ListRow } from "../shared";
 
 const APPEARANCE_BY_OUTCOME = {

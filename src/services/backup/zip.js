@@ -1,4 +1,5 @@
 import JSZip from "jszip";
+
 import { createDamageError, isPhotoPath, MAX_ENTRY_BYTES } from "./backupFormat";
 
 /** JSZip works in microtasks on React Native, so it must be paused for touches to be handled. */

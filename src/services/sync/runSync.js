@@ -1,7 +1,7 @@
 import { createId } from "../database/ids";
 import { RuleError } from "../RuleError";
-import { compactBatches } from "./compactBatches";
 import { findLocalBusiness } from "./businesses";
+import { compactBatches } from "./compactBatches";
 import { registerDevice } from "./devices";
 import { DRIVE_ERROR_CODES } from "./DriveError";
 import { ensureMarker } from "./marker";

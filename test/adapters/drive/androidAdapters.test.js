@@ -1,6 +1,7 @@
 import NetInfo from "@react-native-community/netinfo";
 import { GoogleSignin } from "@react-native-google-signin/google-signin";
 import axios from "axios";
+
 import { createDriveAdapters } from "../../../src/adapters/drive";
 
 jest.mock("@react-native-google-signin/google-signin", () => ({ GoogleSignin: {} }));

@@ -1,7 +1,9 @@
 import { createHash } from "node:crypto";
+
 import axios, { AxiosError } from "axios";
 import * as SecureStore from "expo-secure-store";
 import { openAuthSessionAsync } from "expo-web-browser";
+
 import { createDriveAuth } from "../../../src/adapters/drive/driveAuth";
 // The extension selects the iOS implementation under the Android preset.
 import { createGoogleSignIn } from "../../../src/adapters/drive/googleSignIn.js";

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createWorkedMonth } from "../../support/workedMonth";
 import { renderApp } from "../../support/renderApp";
+import { createWorkedMonth } from "../../support/workedMonth";
 
 const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 

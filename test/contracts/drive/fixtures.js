@@ -1,4 +1,5 @@
 import axios from "axios";
+
 import { createDriveAuth } from "../../../src/adapters/drive/driveAuth";
 import { createDriveClient } from "../../../src/adapters/drive/driveClient";
 import { startDriveServer } from "./server/driveServer";

@@ -1,6 +1,7 @@
 import { mkdtemp, readFile, rm, writeFile } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
+
 import { createNodeSqlite } from "../../../scripts/support/nodeAdapters";
 import { openDatabase } from "../../../src/services/database/openDatabase";
 

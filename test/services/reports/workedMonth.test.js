@@ -12,8 +12,8 @@ import { getSalesReport } from "../../../src/services/reports/sales";
 import { listSalesDocuments } from "../../../src/services/reports/salesDocuments";
 import { getTaxReport, TAX_FIELDS } from "../../../src/services/reports/taxReport";
 import { getTrialBalance } from "../../../src/services/reports/trialBalance";
-import { pickFields } from "./pickFields";
 import { APRIL, createWorkedMonth } from "../../support/workedMonth";
+import { pickFields } from "./pickFields";
 
 describe("the reports of a worked month", () => {
   let business;

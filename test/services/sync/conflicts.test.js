@@ -1,6 +1,6 @@
 import { importCustomers } from "../../../src/services/customerImport/importCustomers";
-import { setOpeningBalance } from "../../../src/services/customers/openingBalances";
 import { getCustomerRow } from "../../../src/services/customers/customerRows";
+import { setOpeningBalance } from "../../../src/services/customers/openingBalances";
 import { deleteCustomer, updateCustomer } from "../../../src/services/customers/saveCustomer";
 import { countDrawer } from "../../../src/services/drawer/countDrawer";
 import { deliverGarments } from "../../../src/services/garments/deliverGarments";

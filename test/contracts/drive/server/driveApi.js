@@ -1,11 +1,12 @@
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
+
 import {
+  convertToFileResource,
   createErrorResponse,
   createMediaResponse,
   matchesQuery,
   parseMultipartBody,
-  convertToFileResource,
 } from "./protocol";
 
 const CHUNK_UNIT_BYTES = 256 * 1024;
