@@ -14,7 +14,9 @@ const createShortOrder = (business) =>
     lines: [buildLine(business, { garment: "Saree", tagCodes: [TAG_CODE] })],
     discountPaise: 2000,
     advance: { amountPaise: 10000, method: "cash" },
-    photos: [{ id: "photo", tagCode: TAG_CODE, kind: "stain", note: "Near the border", takenAt: 0 }],
+    photos: [
+      { id: "photo", tagCode: TAG_CODE, kind: "stain", note: "Near the border", takenAt: 0 },
+    ],
   });
 
 const createLongOrder = async (business) => {
@@ -46,9 +48,15 @@ const createLongOrder = async (business) => {
 };
 
 const createHindiOrder = async (business) => {
-  const customer = await createCustomer(business.owner, { name: "राम कृष्ण शर्मा", phone: "9000000002" });
+  const customer = await createCustomer(business.owner, {
+    name: "राम कृष्ण शर्मा",
+    phone: "9000000002",
+  });
   const line = { garmentTypeId: null, garmentName: "रेशमी कुर्ता", note: "कॉलर पर हल्का कलफ़" };
-  return createSampleOrder(business, { customerId: customer.id, lines: [buildLine(business, line)] });
+  return createSampleOrder(business, {
+    customerId: customer.id,
+    lines: [buildLine(business, line)],
+  });
 };
 
 /** Returns a shop after a day of the orders that the printed layouts show, as `orders` by name. */
@@ -63,7 +71,9 @@ export const createPrintoutShop = async () => {
     "1-line": await createShortOrder(business),
     "60-lines": await createLongOrder(business),
     hindi: await createHindiOrder(business),
-    cancelled: await createSampleOrder(business, { advance: { amountPaise: 10000, method: "cash" } }),
+    cancelled: await createSampleOrder(business, {
+      advance: { amountPaise: 10000, method: "cash" },
+    }),
   };
   await cancelOrder(owner, { orderId: orders.cancelled.orderId, reason: "Customer changed plans" });
   await recordExpense(owner, {
