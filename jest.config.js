@@ -31,7 +31,7 @@ module.exports = {
       displayName: "node",
       testMatch: ["<rootDir>/test/{services,utils,locales,invariants,contracts}/**/*.test.js"],
     },
-    createPhoneProject("android", ["components", "navigation", "acceptance", "adapters"]),
+    createPhoneProject("android", ["components", "hooks", "navigation", "acceptance", "adapters"]),
     createPhoneProject("ios", ["acceptance"]),
     { ...NODE_PROJECT, displayName: "e2e", testMatch: ["<rootDir>/test/e2e/**/*.test.js"] },
   ],
