@@ -19,6 +19,7 @@ export const ExpressChip = () => {
 
   return (
     <Chip
+      isCompact
       role="switch"
       icon="lightning-bolt"
       label={t("common.express")}
@@ -36,6 +37,7 @@ export const DueDateChip = () => {
 
   return (
     <DateChip
+      isCompact
       label={t("newOrder.dueDate")}
       value={dueDate}
       minimumDate={today}
@@ -56,6 +58,7 @@ export const DiscountChip = () => {
 
   return (
     <Chip
+      isCompact
       label={discount ? t("newOrder.discount.chip", { discount }) : t("common.discount")}
       onPress={() => openSheet(DiscountSheet)}
     />
@@ -69,6 +72,7 @@ export const AdvanceChip = () => {
 
   return (
     <Chip
+      isCompact
       label={
         advance
           ? t("newOrder.advance.chip", applyCashRounding(advance))

@@ -14,6 +14,7 @@ const Chip = ({
   icon,
   trailingIcon,
   isSelected,
+  isCompact,
   role,
   onPress,
 }) => {
@@ -29,7 +30,12 @@ const Chip = ({
     >
       <View style={[styles.pill, isSelected && styles.selected]}>
         {Boolean(icon) && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="smallMedium" tone={tone} numberOfLines={1} style={styles.label}>
+        <Text
+          variant={isCompact ? "captionStrong" : "smallMedium"}
+          tone={tone}
+          numberOfLines={1}
+          style={styles.label}
+        >
           {label}
         </Text>
         {Boolean(trailingIcon) && <Icon name={trailingIcon} size={16} tone={tone} />}

@@ -5,7 +5,7 @@ import { useFormat } from "../../hooks/format";
 import Chip from "./Chip";
 import DateDialog from "./DateDialog";
 
-const DateChip = ({ label, value, ...dialogProps }) => {
+const DateChip = ({ label, value, isCompact, ...dialogProps }) => {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const [isOpen, setIsOpen] = useState(false);
@@ -14,6 +14,7 @@ const DateChip = ({ label, value, ...dialogProps }) => {
     <>
       <Chip
         icon="calendar"
+        isCompact={isCompact}
         label={formatDate(value)}
         accessibilityLabel={t("common.labeledValue", { label, value: formatDate(value) })}
         onPress={() => setIsOpen(true)}

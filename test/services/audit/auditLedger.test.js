@@ -1,7 +1,8 @@
 import { auditLedger } from "../../../src/services/audit/auditLedger";
-import { rebuildDerivedTables } from "../../../src/services/audit/derivedTables";
+import { DERIVED_TABLES, rebuildDerivedTables } from "../../../src/services/audit/derivedTables";
 import { createSampleOrder } from "../../support/builders";
 import { createTestBusiness } from "../../support/createTestBusiness";
+import { createFaultInjector } from "../../support/faultInjection";
 
 let business;
 
@@ -59,6 +60,17 @@ describe("auditLedger", () => {
 });
 
 describe("rebuildDerivedTables", () => {
+  it("should leave no table half rebuilt when a statement fails", async () => {
+    const { sqlite, listNonAtomicStatements } = createFaultInjector();
+    business = await createTestBusiness({ adapters: { sqlite } });
+    await createSampleOrder(business);
+    await corruptDatabase(`DELETE FROM ${DERIVED_TABLES.at(-1).name}`);
+
+    const action = () => rebuildDerivedTables(business.owner);
+
+    expect(await listNonAtomicStatements(business.database, action)).toEqual([]);
+  });
+
   it.each(DERIVED_TABLE_FAULTS)("should repair %s", async (sql) => {
     await corruptDatabase(sql);
 
