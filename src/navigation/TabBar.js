@@ -23,7 +23,6 @@ const TabButton = ({ icon, label, isSelected, onPress }) => {
         variant={isSelected ? "captionStrong" : "caption"}
         tone={tone}
         numberOfLines={1}
-        adjustsFontSizeToFit
         maxFontSizeMultiplier={1.1}
       >
         {label}
