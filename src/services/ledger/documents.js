@@ -1,6 +1,6 @@
 // A document (invoice, opening balance, payment, expense, transfer, drawer count) is a series of
 // revisions with one `sourceId`. Each revision has a detail row and a journal entry with its id.
-import { createId } from "../database/ids";
+import { createId, deriveUnusedId } from "../database/ids";
 import { insertRow } from "../database/rows";
 import { RuleError } from "../RuleError";
 import { buildPostingLines } from "./postingRules";
@@ -18,6 +18,15 @@ export const DETAIL_TABLES = {
 
 /** The `reason` of a change for which none is asked. `listActivity` skips only a null reason. */
 export const UNSTATED_REASON = "";
+
+/**
+ * Returns an unused `sourceId` that two devices agree on, so a document that both write posts once.
+ * @returns {Promise<string>}
+ */
+export const deriveDocumentId = (reader, kind, key) =>
+  deriveUnusedId(kind, key, (sourceId) =>
+    reader.get("SELECT id FROM document_revisions WHERE source_id = ?", [sourceId]),
+  );
 
 const insertRevision = (transaction, fields) =>
   insertRow(transaction, "document_revisions", {

@@ -35,9 +35,14 @@ export const requireActiveStore = async (reader, order) => {
 };
 
 /** Saves and posts a payment, refund or write-off of an order, dated today. */
-export const insertPayment = (transaction, { orderId, storeId }, { reason, ...columns }) =>
+export const insertPayment = (
+  transaction,
+  { orderId, storeId },
+  { sourceId, reason, ...columns },
+) =>
   createDocument(transaction, {
     sourceType: "payment",
+    sourceId,
     reason,
     detail: { orderId, storeId, businessDate: transaction.today, ...columns },
   });

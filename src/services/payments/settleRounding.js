@@ -1,9 +1,13 @@
+import { deriveDocumentId } from "../ledger/documents";
 import { refreshOrderSummary } from "../orders/orderSummaries";
 import { insertPayment } from "./paymentRows";
 
 /** Returns the rounding that would leave a balance with no money to refund or collect behind it. */
-const calculateExcessRounding = ({ balancePaise, roundOffPaise, refundDuePaise }) => {
+export const calculateExcessRounding = (order) => {
+  const { balancePaise, paidPaise, roundOffPaise, refundDuePaise } = order;
   if (refundDuePaise > 0) return 0;
+  // The payment whose rounding was partly undone has since been voided.
+  if (paidPaise === 0 && roundOffPaise < 0) return roundOffPaise;
   if (balancePaise < 0) return Math.min(-balancePaise, Math.max(roundOffPaise, 0));
   return balancePaise <= -roundOffPaise ? -balancePaise : 0;
 };
@@ -20,6 +24,7 @@ export const settleRounding = async (transaction, orderId) => {
   if (excessPaise === 0) return order;
 
   await insertPayment(transaction, order, {
+    sourceId: await deriveDocumentId(transaction, "rounding", orderId),
     kind: "refund",
     method: "cash",
     amountPaise: 0,

@@ -1,6 +1,7 @@
 import { applyAllPending, applyPendingAfter } from "./applyPending";
 import { downloadBatch, insertPulledFile } from "./batchFiles";
 import { requestInParallel } from "./driveRequests";
+import { settleExcessRounding } from "./excessRounding";
 import { voidExcessWriteOffs } from "./excessWriteOffs";
 import { listBusinessFiles } from "./listing";
 import { insertPhotoFiles } from "./syncPhotos";
@@ -47,6 +48,7 @@ export const pullChanges = async (session) => {
   );
   await applyAllPending(session);
   await voidExcessWriteOffs(session);
+  await settleExcessRounding(session);
 
   const { photos, isFull, serverTime, clockOffsetMs } = listing;
   await session.database.write(async (transaction) => {

@@ -1,9 +1,14 @@
 // Starting cash and the starting bank balance are money that the owner adds, never income.
-import { deriveUnusedId } from "../database/ids";
 import { runWrite } from "../database/runService";
 import { explainDrawerDifference } from "../drawer/explainDrawerDifference";
 import { ACCOUNT_IDS } from "../ledger/accounts";
-import { createDocument, reviseDocument, UNSTATED_REASON, voidDocument } from "../ledger/documents";
+import {
+  createDocument,
+  deriveDocumentId,
+  reviseDocument,
+  UNSTATED_REASON,
+  voidDocument,
+} from "../ledger/documents";
 import { PERMISSIONS } from "../permissions";
 import { validateAmount } from "../validation";
 import { validateTransfer } from "./saveTransfer";
@@ -22,9 +27,7 @@ export const findStartingBalance = (reader, { storeId, account }) =>
 
 /** Two devices that enter the same starting balance derive one id, so it is posted once. */
 const deriveSourceId = (reader, { storeId, account }) =>
-  deriveUnusedId("starting_balance", account === "bank" ? account : storeId, (sourceId) =>
-    reader.get("SELECT id FROM document_revisions WHERE source_id = ?", [sourceId]),
-  );
+  deriveDocumentId(reader, "starting_balance", account === "bank" ? account : storeId);
 
 /** A starting balance entered late belongs on the first day of the books. */
 const getFirstBusinessDate = async (reader, { storeId, account }) => {

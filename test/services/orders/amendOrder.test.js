@@ -1,7 +1,7 @@
 import { updateBusiness } from "../../../src/services/business/updateBusiness";
 import { createCustomer } from "../../../src/services/customers/saveCustomer";
 import { cancelOrder, correctInvoice } from "../../../src/services/orders/amendOrder";
-import { writeOffBalance } from "../../../src/services/payments/amendPayments";
+import { voidPayment, writeOffBalance } from "../../../src/services/payments/amendPayments";
 import {
   buildLine,
   buildOrderInput,
@@ -133,6 +133,15 @@ describe("correctInvoice", () => {
       roundOffPaise: 20,
       balancePaise: 0,
     });
+  });
+
+  it("should owe exactly the new total once the rounded payment is voided", async () => {
+    const { paymentId } = await payOrder(business, order, 21240, { isRounded: true });
+    await correctOrder({ discountPaise: 2017 });
+
+    await voidPayment(business.owner, { paymentId, reason: "Entered by mistake" });
+
+    expect(await readBalance(business, "receivables")).toBe(21220);
   });
 
   it("should refuse a cancelled order", async () => {
