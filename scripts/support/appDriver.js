@@ -1,5 +1,5 @@
 import { TEST_LOGINS } from "../../dev/demoShop/testLogins";
-import { createI18n, LANGUAGE_STORAGE_KEY } from "../../src/locales/i18n";
+import { createI18n } from "../../src/locales/i18n";
 
 const ACTION_TIMEOUT_MS = 20_000;
 // The first load waits for Metro to build the bundle.
@@ -19,7 +19,12 @@ export const openApp = async (browser, options) => {
     language = "en",
     ...contextOptions
   } = options;
-  const page = await browser.newPage({ viewport, timezoneId: "Asia/Kolkata", ...contextOptions });
+  const page = await browser.newPage({
+    viewport,
+    locale: `${language}-IN`,
+    timezoneId: "Asia/Kolkata",
+    ...contextOptions,
+  });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   page.setDefaultNavigationTimeout(LOAD_TIMEOUT_MS);
 
@@ -28,10 +33,6 @@ export const openApp = async (browser, options) => {
   page.on("console", (message) => {
     if (message.type() === "error") consoleErrors.push(message.text());
   });
-  await page.addInitScript(
-    ([key, value]) => localStorage.setItem(key, value),
-    [LANGUAGE_STORAGE_KEY, language],
-  );
   await page.goto(`${url}/?panel=hidden`);
 
   const { t } = createI18n(language);
